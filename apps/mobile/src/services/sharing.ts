@@ -1,0 +1,31 @@
+import { Directory, File, Paths } from "expo-file-system"
+import { shareAsync } from "expo-sharing"
+import { Share } from "react-native"
+
+import type { SharingService } from "./sharing-types"
+
+// The receiving app may read the file after shareAsync resolves, so the next share deletes it.
+function prepareSharedFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, "shared")
+  if (directory.exists) directory.delete()
+  directory.create()
+  return new File(directory, fileName.replace(/[/\\:*?"<>|#%]/g, "-"))
+}
+
+export const sharingService: SharingService = {
+  async shareRemoteFile({ url, fileName, mimeType }) {
+    const file = await File.downloadFileAsync(url, prepareSharedFile(fileName))
+    await shareAsync(file.uri, { mimeType, dialogTitle: fileName })
+  },
+
+  async shareTextFile({ text, fileName, mimeType }) {
+    const file = prepareSharedFile(fileName)
+    file.write(text)
+    await shareAsync(file.uri, { mimeType, dialogTitle: fileName })
+  },
+
+  async shareText(text) {
+    await Share.share({ message: text })
+    return "shared"
+  },
+}
