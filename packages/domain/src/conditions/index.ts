@@ -1,0 +1,5 @@
+export * from "./assemblies"
+export * from "./catalog"
+export * from "./quantity"
+export * from "./severity"
+export type { Condition, ConditionGroup } from "./types"
