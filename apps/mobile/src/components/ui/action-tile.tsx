@@ -1,0 +1,61 @@
+import type { ReactElement } from "react"
+
+import { cn } from "./class-names"
+import { Icon, type IconName } from "./icon"
+import { PressableScale } from "./pressable-scale"
+import { Spinner } from "./spinner"
+import { Text } from "./text"
+
+type ActionTileProps = {
+  label: string
+  icon: IconName
+  onPress: () => void
+  isPrimary?: boolean
+  size?: "default" | "large"
+  isBusy?: boolean
+  /** Disables the tile and says why, such as "Needs connection". */
+  disabledReason?: string
+}
+
+/** A large icon-over-label button. Tiles in one `flex-row` share its width. */
+export function ActionTile({
+  label,
+  icon,
+  onPress,
+  isPrimary = false,
+  size = "default",
+  isBusy = false,
+  disabledReason,
+}: ActionTileProps): ReactElement {
+  const isLarge = size === "large"
+  const enabledColor = isPrimary ? "primary-foreground" : "foreground"
+  const color = disabledReason ? "muted-foreground" : enabledColor
+  return (
+    <PressableScale
+      aria-label={label}
+      accessibilityHint={disabledReason}
+      aria-busy={isBusy}
+      disabled={isBusy || Boolean(disabledReason)}
+      onPress={() => onPress()}
+      className={cn(
+        "flex-1 items-center justify-center gap-1.5 rounded-lg px-0.5 py-3",
+        isLarge ? "min-h-26" : "min-h-21",
+        isPrimary && !disabledReason ? "bg-primary" : "bg-muted",
+      )}
+    >
+      {isBusy ? (
+        <Spinner color={color} />
+      ) : (
+        <Icon name={icon} size={isLarge ? 28 : 22} color={color} />
+      )}
+      <Text variant={isLarge ? "rowTitle" : "label"} color={color} className="text-center">
+        {label}
+      </Text>
+      {disabledReason ? (
+        <Text variant="caption" className="-mt-1.5 text-center">
+          {disabledReason}
+        </Text>
+      ) : null}
+    </PressableScale>
+  )
+}

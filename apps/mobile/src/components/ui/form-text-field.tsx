@@ -1,0 +1,36 @@
+import type { ReactElement } from "react"
+import { type Control, Controller, type FieldPath, type FieldValues } from "react-hook-form"
+
+import { TextField, type TextFieldProps } from "./text-field"
+
+type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+  TextFieldProps,
+  "value" | "onChangeText" | "onBlur" | "error" | "ref"
+> & {
+  control: Control<Values, unknown, Output>
+  name: FieldPath<Values>
+}
+
+/** A TextField bound to a string field of a react-hook-form form. */
+export function FormTextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormTextFieldProps<Values, Output>): ReactElement {
+  return (
+    <Controller
+      control={control}
+      name={name}
+      render={({ field, fieldState }) => (
+        <TextField
+          ref={field.ref}
+          value={field.value ?? ""}
+          onChangeText={field.onChange}
+          onBlur={field.onBlur}
+          error={fieldState.error?.message}
+          {...props}
+        />
+      )}
+    />
+  )
+}
