@@ -6,6 +6,8 @@ const DEFAULT_COUNTRY = "US"
 const NORTH_AMERICAN_CALLING_CODE = "1"
 const NORTH_AMERICAN_DIGIT_COUNT = 10
 const NORTH_AMERICAN_E164_PATTERN = /^\+1(\d{3})(\d{3})(\d{4})$/
+const TEN_DIGITS_PATTERN = /^\d{10}$/
+const PUNCTUATION_PATTERN = /[\s().-]/g
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+([.,]\d+)?e[+-]?\d+$/i
 // Contact apps wrap a copied number in bidirectional control characters.
 const FORMAT_CHARACTER_PATTERN = /\p{Cf}/gu
@@ -19,6 +21,9 @@ export function isScientificNotation(input: string): boolean {
 export function normalizePhoneNumber(input: string): string | null {
   if (isScientificNotation(input)) return null
   const text = input.replace(FORMAT_CHARACTER_PATTERN, "").trim()
+  // The parser would read a leading 1 or 011 of these 10 digits as a dialing prefix.
+  const unpunctuatedText = text.replace(PUNCTUATION_PATTERN, "")
+  if (TEN_DIGITS_PATTERN.test(unpunctuatedText)) return `+1${unpunctuatedText}`
   const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_COUNTRY)
   if (!phoneNumber) return null
   // isPossible accepts Canada's 7-digit service numbers, which no lead has.

@@ -1,0 +1,20 @@
+import { ROLES } from "@wythe/domain/accounts"
+import { z } from "zod"
+
+import { companySchema } from "../companies/schemas"
+
+export const sessionTokenSchema = z.object({ token: z.string() })
+
+export const userSchema = z
+  .object({
+    id: z.string(),
+    name: z.string(),
+    email: z.string(),
+    role: z.enum(ROLES),
+    canSendTexts: z.boolean(),
+  })
+  .meta({ id: "User" })
+
+export const meSchema = z
+  .object({ user: userSchema, company: companySchema.nullable() })
+  .meta({ id: "Me" })

@@ -1,0 +1,33 @@
+import type { Logger } from "pino"
+
+import { type Auth, createAuth } from "./auth/better-auth"
+import type { Config } from "./config"
+import { createDatabase, type Database } from "./db/database"
+import { createLogger } from "./logger"
+import { createMailer, type Mailer } from "./mail/mailer"
+import { ChangeListener } from "./sync/change-listener"
+
+export type Dependencies = {
+  config: Config
+  logger: Logger
+  /** Sees every company. Use `runInCompany` for anything that belongs to one. */
+  database: Database
+  auth: Auth
+  /** Null when SMTP_URL is unset. */
+  mailer: Mailer | null
+  changeListener: ChangeListener
+}
+
+export async function createDependencies(config: Config): Promise<Dependencies> {
+  const logger = createLogger(config.LOG_LEVEL)
+  const database = createDatabase(config.DATABASE_URL, logger)
+  const mailer = createMailer(config)
+  return {
+    config,
+    logger,
+    database,
+    auth: createAuth({ config, database, logger, mailer }),
+    mailer,
+    changeListener: new ChangeListener(config.DATABASE_URL, logger),
+  }
+}

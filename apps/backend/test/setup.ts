@@ -1,0 +1,5 @@
+import { afterAll } from "vitest"
+
+import { runCleanups } from "./cleanups"
+
+afterAll(runCleanups)
