@@ -1,6 +1,16 @@
 import { attachmentJobs } from "../attachments/jobs"
+import { handoffJobs } from "../handoff/jobs"
 import { reportJobs } from "../reports/jobs"
+import { scanJobs } from "../scans/jobs"
+import { textingJobs } from "../texting/jobs"
 import type { Job } from "./define-job"
 import { deleteExpiredRowsJob } from "./delete-expired-rows"
 
-export const allJobs: Job[] = [deleteExpiredRowsJob, ...attachmentJobs, ...reportJobs]
+export const allJobs: Job[] = [
+  deleteExpiredRowsJob,
+  ...attachmentJobs,
+  ...reportJobs,
+  ...scanJobs,
+  ...handoffJobs,
+  ...textingJobs,
+]

@@ -2,6 +2,8 @@ import { z } from "zod"
 
 import { leadSummarySchema } from "../leads/schemas"
 import { propertySummarySchema } from "../properties/schemas"
+import { qaRecordSummarySchema } from "../qa/summaries"
+import { scanSummarySchema } from "../scans/summaries"
 import { ENTITY_TYPES } from "./tables"
 
 export const changeQuerySchema = z.object({
@@ -23,6 +25,8 @@ export const changePageSchema = z
     summaries: z.object({
       lead: z.array(leadSummarySchema),
       property: z.array(propertySummarySchema),
+      scan: z.array(scanSummarySchema),
+      qaRecord: z.array(qaRecordSummarySchema),
     }),
     invalidations: z.array(changeSchema).describe("Changed records that have no list."),
     tombstones: z.array(changeSchema.extend({ mergedIntoId: z.string().nullable() })),

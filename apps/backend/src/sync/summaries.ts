@@ -1,6 +1,8 @@
 import type { MemberContext } from "../db/company-context"
 import { listLeadsById } from "../leads/read-service"
 import { listPropertiesById } from "../properties/service"
+import { listQaRecordsById } from "../qa/summaries"
+import { listScansById } from "../scans/summaries"
 import type { Change, EntityType } from "./record-changes"
 import type { ChangePage } from "./schemas"
 
@@ -21,5 +23,7 @@ export async function readSummaries(
   return {
     lead: await readList("lead", listLeadsById),
     property: await readList("property", listPropertiesById),
+    scan: await readList("scan", listScansById),
+    qaRecord: await readList("qaRecord", listQaRecordsById),
   }
 }

@@ -1,0 +1,3 @@
+import { Command } from "commander"
+
+export const evaluateScanCommand = new Command("evaluate-scan")

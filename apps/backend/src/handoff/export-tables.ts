@@ -1,0 +1,3 @@
+import type { ExportTable } from "../export/export-table"
+
+export const handoffExportTables: ExportTable[] = []
