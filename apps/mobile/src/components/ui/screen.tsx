@@ -13,8 +13,14 @@ import { Header, type HeaderProps } from "./header"
 /** What every screen shows under its header. The app provides the Offline bar. */
 export const ScreenBannerContext = createContext<ReactNode>(null)
 
-/** Leaves the current screen. The navigator provides it wherever there is a screen to return to. */
-export const ScreenBackContext = createContext<(() => void) | undefined>(undefined)
+type ScreenBack = {
+  goBack: () => void
+  /** The split view shows the list that Back leads to, so the header needs no arrow. */
+  isDestinationVisible: boolean
+}
+
+/** The navigator provides it wherever there is a screen to return to. */
+export const ScreenBackContext = createContext<ScreenBack | null>(null)
 
 const READABLE_WIDTH_CLASS = "w-full max-w-3xl self-center"
 const FOCUSED_FIELD_MARGIN = 40
@@ -87,7 +93,9 @@ export function FormScreen({ contentClassName, ...props }: ScrollScreenProps): R
 function ScreenFrame({ title, onBack, children, ...headerProps }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets()
   const banner = use(ScreenBannerContext)
-  const goBack = use(ScreenBackContext)
+  const back = use(ScreenBackContext)
+  const isArrowRedundant = back?.isDestinationVisible && headerProps.leading !== "close"
+  const goBack = isArrowRedundant ? undefined : back?.goBack
   return (
     <View
       className="bg-background flex-1"
