@@ -8,7 +8,7 @@ import { getTestServer, type TestServer } from "./server"
 
 type RequestHeaders = Record<string, string>
 
-/** A client that sends JSON, or FormData as is. Paths are below /api. */
+/** A client that sends JSON, or a form as is. Paths are below /api. */
 export function createClient(server: TestServer, token?: string) {
   async function sendRequest(
     method: string,
@@ -16,7 +16,8 @@ export function createClient(server: TestServer, token?: string) {
     body?: unknown,
     headers?: RequestHeaders,
   ) {
-    const isJson = body !== undefined && !(body instanceof FormData)
+    const isJson =
+      body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams)
     const response = await fetch(`${server.url}/api${path}`, {
       method,
       headers: {

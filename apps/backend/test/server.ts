@@ -8,7 +8,7 @@ import { join } from "node:path"
 
 import { inject, vi } from "vitest"
 
-import { createDatabaseIfMissing, dropDatabase } from "../dev/databases"
+import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from "../dev/databases"
 import { DEV_SECRET } from "../dev/environment"
 import { createApp } from "../src/app"
 import { configSchema, parseConfig } from "../src/config"
@@ -23,10 +23,14 @@ type TestServerOptions = {
   dependencies?: Partial<Dependencies>
 }
 
-export async function createTestDatabase() {
-  const templateUrl = inject("templateDatabaseUrl")
-  const databaseUrl = `${templateUrl}_${randomUUID().slice(0, 8)}`
-  await createDatabaseIfMissing(databaseUrl, new URL(templateUrl).pathname.slice(1))
+export async function createTestDatabase({ isMigrated = true } = {}) {
+  const templateUrl: string = inject("templateDatabaseUrl")
+  const templateName = new URL(templateUrl).pathname.slice(1)
+  const databaseUrl = replaceDatabaseName(
+    templateUrl,
+    `${templateName}_${randomUUID().slice(0, 8)}`,
+  )
+  await createDatabaseIfMissing(databaseUrl, isMigrated ? templateName : undefined)
   addCleanup(() => dropDatabase(databaseUrl))
   return databaseUrl
 }
@@ -67,4 +71,14 @@ export function getTestServer(options?: TestServerOptions) {
 /** Retries `assertion` until it stops throwing. For the results of jobs and callbacks. */
 export function waitUntil<Result>(assertion: () => Result | Promise<Result>) {
   return vi.waitFor(assertion, { timeout: 40_000, interval: 25 })
+}
+
+/** Waits until no job is running or due. */
+export function waitForJobs({ dependencies }: TestServer) {
+  return waitUntil(async () => {
+    const { rowCount } = await dependencies.database.$client.query(
+      "select from graphile_worker.jobs where locked_at is not null or (run_at <= now() and attempts < max_attempts)",
+    )
+    if (rowCount) throw new Error(`${rowCount} jobs are still running or due`)
+  })
 }
