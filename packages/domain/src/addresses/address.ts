@@ -1,40 +1,54 @@
 import { z } from "zod"
 
-import { STREET_ABBREVIATIONS } from "./abbreviations"
-
-export const LOCATION_PRECISIONS = ["pin", "address", "street", "postalCode"] as const
-export type LocationPrecision = (typeof LOCATION_PRECISIONS)[number]
+export const MAX_ADDRESS_LENGTH = 300
 
 export const addressSchema = z
   .string()
   .trim()
-  .max(300, "Use at most 300 characters")
+  .max(MAX_ADDRESS_LENGTH, `Use at most ${MAX_ADDRESS_LENGTH} characters`)
   .regex(/\p{L}{2}/u, "Enter the street address")
 
-const UNIT_WORDS = new Set(["apartment", "apt", "ste", "suite", "unit"])
-const TRAILING_POSTAL_CODE_PATTERN = /[\s,](\d{5})(?:-\d{4})?$/
-
-/** Returns the ZIP code that ends `address`, or null. */
-export function extractPostalCode(address: string): string | null {
-  return TRAILING_POSTAL_CODE_PATTERN.exec(address.trim())?.[1] ?? null
+/** The parts of a US address, each as it was written, or "" when absent. */
+export type AddressParts = {
+  /** "418", "12A", "90-1/2" */
+  houseNumber: string
+  street: string
+  /** With its designator: "Apt 2", "#2" */
+  unit: string
+  city: string
+  /** The two-letter code. */
+  state: string
+  /** Five digits. */
+  postalCode: string
 }
 
-/** Returns a key that is equal for two spellings of one address. */
-export function createAddressKey(address: string): string {
-  const words = address
-    .trim()
-    .toLowerCase()
-    .replace(TRAILING_POSTAL_CODE_PATTERN, " $1")
-    .replace(/['’.]/g, "")
-    .match(/[\p{L}\p{N}/]+/gu)
-  return (words ?? [])
-    .filter((word) => !UNIT_WORDS.has(word))
-    .map((word) => STREET_ABBREVIATIONS.get(word) ?? word)
-    .join(" ")
+export type Locality = Pick<AddressParts, "city" | "state" | "postalCode">
+
+function joinParts(parts: (string | undefined)[], separator: string): string {
+  return parts.filter(Boolean).join(separator)
 }
 
-/** Splits a one-line address at its first comma. `locality` is empty when there is none. */
+/** Writes `parts` on one line: "12A Elm St Apt 2, Media, PA 19063". */
+export function formatAddress(parts: Partial<AddressParts>): string {
+  const streetLine = joinParts([parts.houseNumber, parts.street, parts.unit], " ")
+  return joinParts([streetLine, parts.city, joinParts([parts.state, parts.postalCode], " ")], ", ")
+}
+
+/** Splits a one-line address at its first comma, for display. `locality` is empty when there is none. */
 export function splitAddress(address: string): { street: string; locality: string } {
   const [street = "", ...localityParts] = address.split(",")
   return { street: street.trim(), locality: localityParts.join(",").trim() }
+}
+
+/** Capitalizes a name that is all upper or all lower case. Mixed case is kept as written. */
+export function capitalizeName(name: string): string {
+  if (name !== name.toUpperCase() && name !== name.toLowerCase()) return name
+  return name
+    .toLowerCase()
+    .replace(/(?:^|[\s(/-])\p{L}/gu, (start) => start.toUpperCase())
+    .replace(
+      /\b(Mc|[DO]['’])(\p{L})/gu,
+      (_match, prefix: string, letter: string) => prefix + letter.toUpperCase(),
+    )
+    .replace(/\b(?:Ne|Nw|Se|Sw|Us|\d+[a-z])\b/g, (word) => word.toUpperCase())
 }

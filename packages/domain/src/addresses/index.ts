@@ -1,1 +1,6 @@
+export * from "./abbreviations"
 export * from "./address"
+export * from "./keys"
+export * from "./parse"
+export * from "./position"
+export * from "./states"
