@@ -1,5 +1,7 @@
 import { z } from "zod"
 
+import { plansSettingSchema, publicKeySettingSchema } from "./billing/settings"
+
 const httpUrlSchema = z.url({ protocol: /^https?$/, error: "must be an http or https URL" })
 const listSchema = z.string().transform((text) => text.split(",").map((item) => item.trim()))
 
@@ -36,6 +38,11 @@ export const configSchema = z.object({
   MAIL_FROM: z.string().default("Wythe <wythe@localhost>"),
 
   OUTBOUND_ALLOWED_ADDRESSES: listSchema.default([]),
+
+  BILLING_PLANS: plansSettingSchema,
+  BILLING_PUBLIC_KEY: publicKeySettingSchema.optional(),
+  BILLING_PURCHASE_URL: httpUrlSchema.optional(),
+  BILLING_MANAGE_URL: httpUrlSchema.optional(),
 })
 
 export type Config = z.infer<typeof configSchema>

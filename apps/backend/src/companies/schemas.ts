@@ -11,7 +11,7 @@ export const companySchema = z
     licenseNumber: z.string().nullable(),
     logoAttachmentId: z.string().nullable(),
     timeZone: z.string(),
-    planCode: z.string().nullable(),
+    planCode: z.string().nullable().describe("Null without an active or grace plan."),
     scanPhotoLimit: z.number(),
     textingConfigured: z.boolean(),
     crmHandoffEnabled: z.boolean(),

@@ -1,19 +1,32 @@
+import { isPlanUsable } from "@wythe/domain/billing"
+
+import { getSubscription } from "../billing/service"
 import type { CompanyContext } from "../db/company-context"
 import { type Database, getOnlyRow } from "../db/database"
 import { syncCounters } from "../sync/tables"
 import type { Company, CompanyChanges } from "./schemas"
 import { companies } from "./tables"
 
-export function createCompany(database: Database, name: string): Promise<Company> {
+export function createCompany(
+  database: Database,
+  name: string,
+  timeZone?: string,
+): Promise<{ id: string }> {
   return database.transaction(async (transaction) => {
-    const company = getOnlyRow(await transaction.insert(companies).values({ name }).returning())
+    const company = getOnlyRow(
+      await transaction.insert(companies).values({ name, timeZone }).returning(),
+    )
     await transaction.insert(syncCounters).values({ companyId: company.id })
     return company
   })
 }
 
 export async function getCompany(context: CompanyContext): Promise<Company> {
-  return getOnlyRow(await context.transaction.select().from(companies))
+  const company = getOnlyRow(await context.transaction.select().from(companies))
+  const { status, planCode, scanPhotoLimit } = await getSubscription(context)
+  return isPlanUsable(status)
+    ? { ...company, planCode, scanPhotoLimit }
+    : { ...company, planCode: null, scanPhotoLimit: 0 }
 }
 
 export async function updateCompany(
@@ -25,4 +38,9 @@ export async function updateCompany(
     context.markChanged("company", context.companyId)
   }
   return getCompany(context)
+}
+
+/** Makes changes to the company's team wait for each other until the transaction ends. */
+export async function lockCompany({ transaction }: CompanyContext): Promise<void> {
+  await transaction.select({ id: companies.id }).from(companies).for("no key update")
 }

@@ -1,4 +1,4 @@
-import { boolean, integer, pgTable, text, uuid } from "drizzle-orm/pg-core"
+import { boolean, pgTable, text, uuid } from "drizzle-orm/pg-core"
 
 import { createCompanyPolicy, currentCompanyId, currentTime, isoTimestamp } from "../db/columns"
 
@@ -13,8 +13,6 @@ export const companies = pgTable(
     licenseNumber: text(),
     logoAttachmentId: uuid(),
     timeZone: text().notNull().default("America/New_York"),
-    planCode: text(),
-    scanPhotoLimit: integer().notNull().default(0),
     textingConfigured: boolean().notNull().default(false),
     crmHandoffEnabled: boolean().notNull().default(false),
     createdAt: isoTimestamp().notNull().default(currentTime),

@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto"
 
 import type { Role } from "@wythe/domain/accounts"
 import { addDays } from "date-fns"
+import { eq, sql } from "drizzle-orm"
 
 import { type CompanyContext, getAuthorship } from "../db/company-context"
 import { hashSha256 } from "../hash"
@@ -27,4 +28,15 @@ export async function createInvitation(
     .values(values)
     .onConflictDoUpdate({ target: [invitations.companyId, invitations.email], set: values })
   return `${publicUrl}/invitation?token=${token}`
+}
+
+/** Ends the links that `userId` created. They stay listed, so that another admin can resend them. */
+export async function expireInvitationsFrom(
+  { transaction }: CompanyContext,
+  userId: string,
+): Promise<void> {
+  await transaction
+    .update(invitations)
+    .set({ expiresAt: sql`least(${invitations.expiresAt}, now() - interval '1 second')` })
+    .where(eq(invitations.createdBy, userId))
 }

@@ -8,4 +8,19 @@ export const accountErrors = {
     status: 409,
     message: "This account already belongs to a company. Ask its admin to remove you first.",
   },
+  already_member: { status: 409, message: "This person is already on your team." },
+  last_admin: {
+    status: 409,
+    message: "A company needs at least one admin. Make someone else an admin first.",
+  },
+  // Not 401, which would sign the user out.
+  wrong_password: { status: 422, message: "That is not your current password." },
+  reset_link_invalid: {
+    status: 404,
+    message: "This reset link has expired or was already used. Ask for a new one.",
+  },
+  mail_not_configured: {
+    status: 409,
+    message: "This server cannot send email yet. Ask whoever runs it to set up mail.",
+  },
 } as const
