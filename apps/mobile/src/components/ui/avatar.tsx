@@ -18,7 +18,7 @@ function getInitials(name: string): string {
 export function Avatar({ name }: { name: string }): ReactElement {
   const initials = getInitials(name)
   return (
-    <View aria-hidden className="bg-muted size-11 items-center justify-center rounded-full">
+    <View aria-hidden className="size-11 items-center justify-center rounded-full bg-muted">
       {initials ? (
         <Text variant="label" allowFontScaling={false} className="text-[15px]">
           {initials}

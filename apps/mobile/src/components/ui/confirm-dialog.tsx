@@ -56,8 +56,8 @@ function ConfirmDialog({
 }: ConfirmOptions & { onAnswer: (isConfirmed: boolean) => void }): ReactElement {
   return (
     <Overlay accessibilityLabel={title} onRequestClose={() => onAnswer(false)}>
-      <View className="bg-scrim flex-1 items-center justify-center px-6 py-16">
-        <View className="bg-card w-full max-w-sm shrink gap-2 rounded-xl p-5">
+      <View className="flex-1 items-center justify-center bg-scrim px-6 py-16">
+        <View className="w-full max-w-sm shrink gap-2 rounded-xl bg-card p-5">
           <ScrollView alwaysBounceVertical={false} contentContainerClassName="gap-2 pb-3">
             <Text variant="heading" headingLevel={2}>
               {title}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react"
+import { type ReactElement, type ReactNode, useState } from "react"
 import { View } from "react-native"
 
 import { IconButton } from "./icon-button"
@@ -14,6 +14,7 @@ export type HeaderProps = {
   actions?: ReactNode
 }
 
+const BUTTON_WIDTH = 48
 const MAX_HEADER_FONT_SCALE = 1.4
 
 export function Header({
@@ -23,9 +24,12 @@ export function Header({
   onBack,
   actions,
 }: HeaderProps): ReactElement {
+  const [actionsWidth, setActionsWidth] = useState(0)
+  // Equal sides keep the title centered.
+  const sideStyle = { minWidth: Math.max(actionsWidth, BUTTON_WIDTH) }
   return (
     <View className="min-h-14 flex-row items-center px-1.5">
-      <View className="min-w-12 grow basis-0 flex-row">
+      <View style={sideStyle}>
         {onBack && (
           <IconButton
             icon={leading === "back" ? "arrow-left" : "x"}
@@ -34,7 +38,7 @@ export function Header({
           />
         )}
       </View>
-      <View className="max-w-[56%] shrink px-1 py-1">
+      <View className="flex-1 p-1">
         <Text
           variant="title"
           headingLevel={1}
@@ -55,7 +59,14 @@ export function Header({
           </Text>
         ) : null}
       </View>
-      <View className="min-w-12 grow basis-0 flex-row justify-end">{actions}</View>
+      <View className="items-end" style={sideStyle}>
+        <View
+          className="flex-row"
+          onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+        >
+          {actions}
+        </View>
+      </View>
     </View>
   )
 }

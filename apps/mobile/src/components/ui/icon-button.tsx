@@ -50,7 +50,7 @@ export function IconButton({
     >
       {isBusy ? <Spinner color={color} /> : <Icon name={icon} size={24} color={color} />}
       {hasIndicator && (
-        <View className="bg-info absolute top-1.5 right-1.5 size-2.5 rounded-full" />
+        <View className="absolute top-1.5 right-1.5 size-2.5 rounded-full bg-info" />
       )}
     </PressableScale>
   )

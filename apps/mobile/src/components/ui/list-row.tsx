@@ -8,6 +8,7 @@ import { Text } from "./text"
 export type ListRowProps = {
   title: string
   subtitle?: string
+  subtitleLineCount?: number
   /** Short text at the end of the title line, such as an age or a value. */
   meta?: string
   icon?: IconName
@@ -31,6 +32,7 @@ export type ListRowProps = {
 export function ListRow({
   title,
   subtitle,
+  subtitleLineCount = 2,
   meta,
   icon,
   leading,
@@ -50,7 +52,7 @@ export function ListRow({
   const secondLine = disabledReason ?? subtitle
   const rowClassName = cn(
     "min-h-14 flex-row items-center gap-3 px-4 py-3",
-    hasDivider && "border-border border-b",
+    hasDivider && "border-b border-border",
     isSelected && "bg-muted",
     className,
   )
@@ -74,7 +76,7 @@ export function ListRow({
           ) : null}
         </View>
         {secondLine ? (
-          <Text variant="secondary" numberOfLines={2}>
+          <Text variant="secondary" numberOfLines={subtitleLineCount}>
             {secondLine}
           </Text>
         ) : null}

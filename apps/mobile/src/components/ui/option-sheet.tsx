@@ -32,7 +32,7 @@ export function OptionSheet<Value extends string>({
             aria-label={option.label}
             accessibilityHint={option.description}
             aria-checked={option.value === value}
-            className="active:bg-muted min-h-14 flex-row items-center gap-3 px-4 py-2.5"
+            className="min-h-14 flex-row items-center gap-3 px-4 py-2.5 active:bg-muted"
             onPress={() => {
               playSelectionHaptic()
               onChange(option.value)
@@ -80,8 +80,8 @@ export function PickerField({
           onPress()
         }}
         className={cn(
-          "border-input min-h-14 flex-row items-center gap-2 rounded-lg border px-4 py-2",
-          error && "border-destructive border-2",
+          "min-h-14 flex-row items-center gap-2 rounded-lg border border-input px-4 py-2",
+          error && "border-2 border-destructive",
           disabled && "border-border bg-muted",
         )}
       >

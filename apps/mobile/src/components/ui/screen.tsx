@@ -1,5 +1,5 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from "react"
-import { View, type ViewProps } from "react-native"
+import { type ScrollViewProps, View, type ViewProps } from "react-native"
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
@@ -55,12 +55,14 @@ export function Screen({
   )
 }
 
-type ScrollScreenProps = ScreenProps & { contentClassName?: string }
+type ScrollScreenProps = ScreenProps &
+  Pick<ScrollViewProps, "refreshControl"> & { contentClassName?: string }
 
 /** A screen that scrolls its children, and keeps the focused field above the keyboard. */
 export function ScrollScreen({
   footer,
   contentClassName,
+  refreshControl,
   children,
   ...headerProps
 }: ScrollScreenProps): ReactElement {
@@ -71,6 +73,7 @@ export function ScrollScreen({
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
         style={FILL_STYLE}
         contentContainerStyle={{ flexGrow: 1 }}
       >
@@ -98,7 +101,7 @@ function ScreenFrame({ title, onBack, children, ...headerProps }: ScreenProps): 
   const goBack = isArrowRedundant ? undefined : back?.goBack
   return (
     <View
-      className="bg-background flex-1"
+      className="flex-1 bg-background"
       style={{ paddingTop: insets.top + 4, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {title !== undefined && <Header title={title} onBack={onBack ?? goBack} {...headerProps} />}
@@ -113,7 +116,7 @@ function Footer({ children, onLayout }: Pick<ViewProps, "children" | "onLayout">
   return (
     <View className="bg-background" style={{ paddingBottom: insets.bottom }}>
       {children ? (
-        <View onLayout={onLayout} className="border-border border-t">
+        <View onLayout={onLayout} className="border-t border-border">
           <View className={cn("gap-2 px-4 py-3", READABLE_WIDTH_CLASS)}>{children}</View>
         </View>
       ) : null}

@@ -20,7 +20,7 @@ export function SearchField({ className, ...inputProps }: SearchFieldProps): Rea
   return (
     <View
       className={cn(
-        "border-muted bg-muted flex-row items-center rounded-lg border pl-3.5",
+        "flex-row items-center rounded-lg border border-muted bg-muted pl-3.5",
         isFocused && "border-foreground",
         className,
       )}

@@ -108,7 +108,7 @@ function SheetPanel({
           aria-hidden
           tabIndex={-1}
           onPress={() => onClose()}
-          className="bg-scrim flex-1"
+          className="flex-1 bg-scrim"
         />
       </Animated.View>
       <KeyboardAvoidingView
@@ -122,14 +122,14 @@ function SheetPanel({
         >
           <View
             className={cn(
-              "bg-card shrink grow overflow-hidden",
+              "shrink grow overflow-hidden bg-card",
               isWide ? "rounded-xl" : "rounded-t-xl",
             )}
             style={{ paddingBottom: isWide ? 4 : insets.bottom }}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="pt-2.5 pb-1">
-                {!isWide && <View className="bg-input h-1 w-10 self-center rounded-full" />}
+                {!isWide && <View className="h-1 w-10 self-center rounded-full bg-input" />}
                 <View className="min-h-14 flex-row items-center gap-2 pr-1.5 pl-4">
                   <View className="flex-1 py-1">
                     <Text variant="heading" headingLevel={2}>

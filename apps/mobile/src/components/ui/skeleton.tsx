@@ -13,7 +13,7 @@ const PULSE_STYLE = {
 
 /** One placeholder block. `className` gives its size. */
 export function Skeleton({ className }: { className: string }): ReactElement {
-  return <View className={cn("bg-border rounded-md", className)} />
+  return <View className={cn("rounded-md bg-border", className)} />
 }
 
 /** Pulses the blocks inside it, and announces them once as "Loading". */
@@ -36,7 +36,7 @@ export function SkeletonRows({
   return (
     <SkeletonGroup>
       {Array.from({ length: rowCount }, (_, index) => (
-        <View key={index} className="border-border flex-row items-center gap-3 border-b p-4">
+        <View key={index} className="flex-row items-center gap-3 border-b border-border p-4">
           {hasAvatar && <Skeleton className="size-11 rounded-full" />}
           <View className="flex-1 gap-2">
             <Skeleton className="h-4 w-1/2" />

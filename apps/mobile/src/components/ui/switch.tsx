@@ -77,7 +77,7 @@ function SwitchControl({
         )}
       >
         <Animated.View style={thumbStyle}>
-          <View className="bg-background size-6.5 rounded-full" />
+          <View className="size-6.5 rounded-full bg-background" />
         </Animated.View>
       </View>
     </SwitchPrimitive.Root>

@@ -13,7 +13,7 @@ export function Tabs<Value extends string>({
   onChange,
 }: SelectionProps<Value, { hasIndicator?: boolean }>): ReactElement {
   return (
-    <View className="border-border border-b">
+    <View className="border-b border-border">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -42,12 +42,12 @@ export function Tabs<Value extends string>({
                 >
                   <Text
                     variant="label"
-                    className={cn(!isSelected && "text-muted-foreground font-medium")}
+                    className={cn(!isSelected && "font-medium text-muted-foreground")}
                   >
                     {option.label}
                   </Text>
                   {option.hasIndicator && (
-                    <View className="bg-info absolute top-2.5 -right-2 size-2 rounded-full" />
+                    <View className="absolute top-2.5 -right-2 size-2 rounded-full bg-info" />
                   )}
                 </View>
               </Pressable>

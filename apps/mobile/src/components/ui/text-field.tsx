@@ -8,7 +8,7 @@ import { Text } from "./text"
 
 // No line height: on iOS it pushes a single-line input's text off center.
 export const INPUT_TEXT_CLASS =
-  "min-w-0 flex-1 text-[16px] font-normal text-foreground web:outline-none"
+  "min-w-0 flex-1 text-[16px] font-normal text-foreground web:resize-none web:outline-none"
 
 export type TextFieldProps = TextInputProps & {
   label: string
@@ -40,9 +40,9 @@ export function TextField({
       {!isLabelHidden && <Text variant="label">{label}</Text>}
       <View
         className={cn(
-          "border-input flex-row items-center rounded-lg border p-px",
-          isFocused && "border-foreground border-2 p-0",
-          error && "border-destructive border-2 p-0",
+          "flex-row items-center rounded-lg border border-input p-px",
+          isFocused && "border-2 border-foreground p-0",
+          error && "border-2 border-destructive p-0",
           inputProps.editable === false && "border-border bg-muted",
         )}
       >
@@ -57,7 +57,7 @@ export function TextField({
           className={cn(
             INPUT_TEXT_CLASS,
             "min-h-13 px-3.5",
-            inputProps.multiline && "max-h-64 min-h-28 py-3.5",
+            inputProps.multiline && "max-h-64 min-h-28 py-3.5 web:field-sizing-content",
           )}
           onFocus={(event) => {
             setIsFocused(true)

@@ -25,10 +25,10 @@ export function TimelineEntry({
   const content = (
     <View className="flex-row gap-3 px-4">
       <View className="items-center">
-        <View className="bg-muted size-9 items-center justify-center rounded-full">
+        <View className="size-9 items-center justify-center rounded-full bg-muted">
           <Icon name={icon} size={16} />
         </View>
-        {!isLast && <View className="bg-border my-0.5 w-0.5 flex-1" />}
+        {!isLast && <View className="my-0.5 w-0.5 flex-1 bg-border" />}
       </View>
       <View className="flex-1 pb-5">
         <Text variant="strong">{title}</Text>

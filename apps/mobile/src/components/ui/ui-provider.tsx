@@ -45,7 +45,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
         <WindowInsetsProvider>
           <KeyboardProvider>
             <StatusBar style="auto" />
-            <View className="bg-background flex-1">
+            <View className="flex-1 bg-background">
               <ConfirmProvider>
                 <ToastProvider>{children}</ToastProvider>
               </ConfirmProvider>
