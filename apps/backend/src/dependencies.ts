@@ -5,6 +5,8 @@ import type { Config } from "./config"
 import { createDatabase, type Database } from "./db/database"
 import { createLogger } from "./logger"
 import { createMailer, type Mailer } from "./mail/mailer"
+import { createStorage } from "./storage/create-storage"
+import type { FileStorage } from "./storage/file-storage"
 import { ChangeListener } from "./sync/change-listener"
 
 export type Dependencies = {
@@ -13,6 +15,7 @@ export type Dependencies = {
   /** Sees every company. Use `runInCompany` for anything that belongs to one. */
   database: Database
   auth: Auth
+  storage: FileStorage
   /** Null when SMTP_URL is unset. */
   mailer: Mailer | null
   changeListener: ChangeListener
@@ -27,6 +30,7 @@ export async function createDependencies(config: Config): Promise<Dependencies> 
     logger,
     database,
     auth: createAuth({ config, database, logger, mailer }),
+    storage: await createStorage(config),
     mailer,
     changeListener: new ChangeListener(config.DATABASE_URL, logger),
   }

@@ -1,3 +1,4 @@
+import { seedInspections } from "./inspections"
 import { seedLeads } from "./leads"
 import { seedProperties } from "./properties"
 import type { SeedContext } from "./seed-context"
@@ -6,4 +7,5 @@ import type { SeedContext } from "./seed-context"
 export async function seedSampleRecords(seed: SeedContext): Promise<void> {
   const propertyIds = await seedProperties(seed)
   await seedLeads(seed, propertyIds)
+  await seedInspections(seed, propertyIds)
 }

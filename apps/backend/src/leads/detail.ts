@@ -1,12 +1,17 @@
 import { z } from "zod"
 
+import { attachmentSchema } from "../attachments/schemas"
+import { listAttachments } from "../attachments/service"
 import type { MemberContext } from "../db/company-context"
 import { listActivities } from "./activity-service"
 import { getLead } from "./read-service"
 import { activitySchema, leadSummarySchema } from "./schemas"
 
 export const leadDetailSchema = leadSummarySchema
-  .extend({ activities: z.array(activitySchema) })
+  .extend({
+    activities: z.array(activitySchema),
+    attachments: z.array(attachmentSchema),
+  })
   .meta({ id: "LeadDetail" })
 
 /** The lead with everything that its workspace shows. */
@@ -15,5 +20,9 @@ export async function getLeadDetail(
   id: string,
 ): Promise<z.infer<typeof leadDetailSchema>> {
   const lead = await getLead(context, id)
-  return { ...lead, activities: await listActivities(context, lead.id) }
+  return {
+    ...lead,
+    activities: await listActivities(context, lead.id),
+    attachments: await listAttachments(context, "lead", [lead.id]),
+  }
 }

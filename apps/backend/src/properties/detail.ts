@@ -1,10 +1,19 @@
-import type { z } from "zod"
+import { z } from "zod"
 
+import { attachmentSchema } from "../attachments/schemas"
+import { listAttachments } from "../attachments/service"
 import type { MemberContext } from "../db/company-context"
+import { listPropertyInspections } from "../inspections/read-service"
+import { propertyInspectionSchema } from "../inspections/schemas"
 import { propertySummarySchema } from "./schemas"
 import { getProperty } from "./service"
 
-export const propertyDetailSchema = propertySummarySchema.extend({}).meta({ id: "PropertyDetail" })
+export const propertyDetailSchema = propertySummarySchema
+  .extend({
+    inspections: z.array(propertyInspectionSchema),
+    attachments: z.array(attachmentSchema),
+  })
+  .meta({ id: "PropertyDetail" })
 
 /** The property with everything that its history shows. */
 export async function getPropertyDetail(
@@ -12,5 +21,9 @@ export async function getPropertyDetail(
   id: string,
 ): Promise<z.infer<typeof propertyDetailSchema>> {
   const property = await getProperty(context, id)
-  return { ...property }
+  return {
+    ...property,
+    inspections: await listPropertyInspections(context, property.id),
+    attachments: await listAttachments(context, "property", [property.id]),
+  }
 }

@@ -4,28 +4,41 @@ import { Readable } from "node:stream"
 import { GetObjectCommand, S3Client } from "@aws-sdk/client-s3"
 import { Disk } from "flydrive"
 import { S3Driver } from "flydrive/drivers/s3"
+import { z } from "zod"
 
+import { type Config, parseConfig } from "../config"
 import type { FileStorage } from "./file-storage"
 
-export type S3Settings = {
-  endpoint: string
-  region: string
-  bucket: string
-  accessKeyId: string
-  secretAccessKey: string
-}
+const s3ConfigSchema = z.object({
+  S3_BUCKET: z.string(),
+  S3_ENDPOINT: z.string("must be set when S3_BUCKET is set"),
+  S3_REGION: z.string(),
+  S3_ACCESS_KEY_ID: z.string("must be set when S3_BUCKET is set"),
+  S3_SECRET_ACCESS_KEY: z.string("must be set when S3_BUCKET is set"),
+})
 
 export function createS3Storage({
-  endpoint,
-  region,
-  bucket,
-  accessKeyId,
-  secretAccessKey,
-}: S3Settings): FileStorage {
+  S3_BUCKET,
+  S3_ENDPOINT,
+  S3_REGION,
+  S3_ACCESS_KEY_ID,
+  S3_SECRET_ACCESS_KEY,
+}: Config): FileStorage {
+  const s3Config = parseConfig(s3ConfigSchema, {
+    S3_BUCKET,
+    S3_ENDPOINT,
+    S3_REGION,
+    S3_ACCESS_KEY_ID,
+    S3_SECRET_ACCESS_KEY,
+  })
+  const bucket = s3Config.S3_BUCKET
   const client = new S3Client({
-    endpoint,
-    region,
-    credentials: { accessKeyId, secretAccessKey },
+    endpoint: s3Config.S3_ENDPOINT,
+    region: s3Config.S3_REGION,
+    credentials: {
+      accessKeyId: s3Config.S3_ACCESS_KEY_ID,
+      secretAccessKey: s3Config.S3_SECRET_ACCESS_KEY,
+    },
     forcePathStyle: true,
     // The default sends a stream in chunks with a trailing checksum, which many stores refuse.
     requestChecksumCalculation: "WHEN_REQUIRED",

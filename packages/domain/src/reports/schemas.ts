@@ -18,12 +18,12 @@ export const outlineSchema = z
   .max(200)
 export type Outline = z.infer<typeof outlineSchema>
 
-const reportPhotoSchema = z.object({ attachmentId: z.uuid(), outline: outlineSchema.nullable() })
+const reportPhotoSchema = z.object({ attachmentId: z.string(), outline: outlineSchema.nullable() })
 export type ReportPhoto = z.infer<typeof reportPhotoSchema>
 
 const reportFindingSchema = z
   .object({
-    id: z.uuid(),
+    id: z.string(),
     conditionCode: z.string().nullable(),
     title: z.string(),
     severity: z.enum(SEVERITIES).nullable(),
@@ -42,7 +42,7 @@ const reportSectionSchema = z
     name: z.string(),
     note: z.string(),
     findings: z.array(reportFindingSchema),
-    photoIds: z.array(z.uuid()).describe("The section's photos that no finding cites"),
+    photoIds: z.array(z.string()).describe("The section's photos that no finding cites"),
   })
   .meta({ id: "ReportSection" })
 export type ReportSection = z.infer<typeof reportSectionSchema>

@@ -40,7 +40,10 @@ function createReportTitle(fonts: Fonts, { report, timeZone }: ReportPdfInput): 
     facts: [
       {
         label: "Date",
-        value: report.generatedAt.toLocaleDateString("en-US", { dateStyle: "long", timeZone }),
+        value: new Date(report.generatedAt).toLocaleDateString("en-US", {
+          dateStyle: "long",
+          timeZone,
+        }),
       },
       { label: "Prepared by", value: report.createdByName ?? "" },
       { label: "Report number", value: report.id.slice(0, 8).toUpperCase() },
@@ -80,7 +83,7 @@ export function renderConditionReport(input: ReportPdfInput): Promise<Uint8Array
   return renderPdf({
     title: `${REPORT_TITLES[report.sourceType]} · ${splitAddress(report.address).street}`,
     letterhead,
-    createdAt: report.generatedAt,
+    createdAt: new Date(report.generatedAt),
     createBody: async (resources) => {
       const { fonts } = resources
       const getPhoto = await embedPhotos(resources, input)

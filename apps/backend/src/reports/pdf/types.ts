@@ -1,16 +1,8 @@
-import type { ReportContent, ReportSourceType } from "@wythe/domain/reports"
-
 import type { Letterhead } from "../../pdf/letterhead"
+import type { Report } from "../schemas"
 
 export type ReportPdfInput = {
-  report: {
-    id: string
-    sourceType: ReportSourceType
-    address: string
-    createdByName: string | null
-    generatedAt: Date
-    content: ReportContent
-  }
+  report: Report
   letterhead: Letterhead
   /** The company's IANA time zone, in which dates are printed. */
   timeZone: string

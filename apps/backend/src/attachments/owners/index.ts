@@ -1,0 +1,12 @@
+import type { AttachmentOwnerType } from "@wythe/domain/attachments"
+
+import { inspectionOwner } from "./inspection"
+import { leadOwner } from "./lead"
+import { propertyOwner } from "./property"
+import type { AttachmentOwner } from "./types"
+
+export const attachmentOwners: Record<AttachmentOwnerType, AttachmentOwner> = {
+  lead: leadOwner,
+  property: propertyOwner,
+  inspection: inspectionOwner,
+}

@@ -1,0 +1,10 @@
+import type { ReportSourceType } from "@wythe/domain/reports"
+
+import { renderConditionReport } from "./condition-report"
+import type { ReportPdfRenderer } from "./types"
+
+export const reportPdfRenderers: Record<ReportSourceType, ReportPdfRenderer> = {
+  inspection: renderConditionReport,
+  scan: renderConditionReport,
+  qa: renderConditionReport,
+}
