@@ -44,6 +44,13 @@
       --color-brand: #b4432b;
       --color-brand-foreground: #ffffff;
       --color-scrim: #00000080;
+      --color-map-land: #f1f0ed;
+      --color-map-water: #c9dbe9;
+      --color-map-park: #dde8d8;
+      --color-map-building: #e2e0db;
+      --color-map-road: #ffffff;
+      --color-map-road-edge: #d6d3cd;
+      --color-map-boundary: #a3a3a3;
     }
 
     @variant dark {
@@ -68,6 +75,13 @@
       --color-brand: #b4432b;
       --color-brand-foreground: #ffffff;
       --color-scrim: #00000099;
+      --color-map-land: #1c1c1c;
+      --color-map-water: #14222e;
+      --color-map-park: #19251c;
+      --color-map-building: #2a2a2a;
+      --color-map-road: #3a3a3a;
+      --color-map-road-edge: #1c1c1c;
+      --color-map-boundary: #5c5c5c;
     }
   }
 }

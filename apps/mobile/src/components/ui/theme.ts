@@ -28,6 +28,7 @@ export type ColorToken =
   | "brand"
   | "brand-foreground"
   | "scrim"
+  | `map-${"land" | "water" | "park" | "building" | "road" | "road-edge" | "boundary"}`
 
 type ToneStyle = { color: TextColor; tintClass: string; solidClass: string }
 
