@@ -1,0 +1,15 @@
+import type { ClipboardService } from "./clipboard"
+import type { DocumentPicker } from "./document-picker"
+import type { ExternalLinks } from "./external-links"
+import type { PhotoPicker } from "./photo-picker-types"
+import type { SharingService } from "./sharing-types"
+import type { SyncServices } from "./sync-types"
+
+/** Every device capability that the app uses. An entry point passes them to `App`. */
+export type Services = SyncServices & {
+  clipboard: ClipboardService
+  documentPicker: DocumentPicker
+  externalLinks: ExternalLinks
+  photoPicker: PhotoPicker
+  sharing: SharingService
+}

@@ -1,0 +1,13 @@
+import { readData } from "../../api/client"
+import type { Schemas } from "../../api/types"
+import { compareByLastActivity, defineListEntity, PREFETCHED_RECORD_COUNT } from "./define"
+
+export const propertyEntity = defineListEntity<
+  Schemas["PropertySummary"],
+  Schemas["PropertyDetail"]
+>({
+  compareSummaries: compareByLastActivity,
+  fetchDetail: (api, id) => readData(api.GET("/api/properties/{id}", { params: { path: { id } } })),
+  buildDetail: (summary, fetched) => ({ inspections: [], ...fetched, ...summary }),
+  selectPrefetched: (summaries) => summaries.slice(0, PREFETCHED_RECORD_COUNT),
+})
