@@ -5,7 +5,7 @@ import { getServerNamespace } from "../sync/account"
 export type Credentials = { token: string; me: Me }
 
 export type CredentialStore = {
-  read: () => Promise<Credentials | null>
+  read: () => Promise<{ token: string | null; me: Me | null }>
   write: (credentials: Credentials) => Promise<void>
   /** These two do nothing if a later sign-in, perhaps in another tab, has replaced `token`. */
   updateProfile: (credentials: Credentials) => Promise<void>
@@ -30,7 +30,7 @@ export function createCredentialStore({
           tokenStore.read(),
           keyValueStore.read(profileKey),
         ])
-        return token === null || profile === null ? null : { token, me: JSON.parse(profile) }
+        return { token, me: profile === null ? null : JSON.parse(profile) }
       }),
     write: ({ token, me }) =>
       locks.runExclusive(profileKey, async () => {

@@ -38,7 +38,5 @@ export function useSession(): SignedInState {
 }
 
 export function useRole(): Role {
-  const { role } = useSession().user
-  if (!role) throw new Error("user.role is null for a member of a company")
-  return role
+  return useSession().user.role
 }

@@ -1,10 +1,11 @@
-import { replaceEqualDeep } from "@tanstack/query-core"
+import { type QueryClient, replaceEqualDeep } from "@tanstack/query-core"
 
 import { createApiClient, readData } from "../api/client"
 import { ApiError } from "../api/errors"
 import type { ApiClient, Me } from "../api/types"
 import type { SyncServices } from "../services/sync-types"
 import { removeCachedData, removeUnsentData } from "../sync/account-data"
+import { createQueryClient } from "../sync/cache/queries"
 import { startSyncEngine, type SyncEngine, type SyncEngineOptions } from "../sync/engine"
 import { createStore, type ReadonlyStore } from "../sync/store"
 import { createCredentialStore, type Credentials } from "./credentials"
@@ -23,6 +24,7 @@ export type Session = {
   state: ReadonlyStore<SessionState>
   /** A client that sends no token. */
   publicApi: ApiClient
+  queryClient: QueryClient
   /** Opens the stored session, without waiting for the network. */
   restore: () => Promise<void>
   /** Starts a session with the token from a sign-in or an accepted invitation. */
@@ -39,6 +41,7 @@ export function createSession(
   const { serverUrl } = services
   const credentialStore = createCredentialStore(services)
   const state = createStore<SessionState>({ status: "loading" })
+  const queryClient = createQueryClient()
   let credentials: Credentials | null = null
   let engine: SyncEngine | null = null
   let lastTransition: Promise<unknown> = Promise.resolve()
@@ -52,6 +55,10 @@ export function createSession(
 
   function createTokenClient(token: string): ApiClient {
     return createApiClient({ serverUrl, headers: { Authorization: `Bearer ${token}` } })
+  }
+
+  function fetchProfile(token: string): Promise<Me> {
+    return readData(createTokenClient(token).GET("/api/me"))
   }
 
   function logError(error: unknown): void {
@@ -74,15 +81,17 @@ export function createSession(
     const { user, company } = me
     const isSameAccess =
       token === credentials?.token &&
+      user.id === credentials.me.user.id &&
       company?.id === credentials.me.company?.id &&
       user.role === credentials.me.user.role
     if (!isSameAccess) stopEngine()
     credentials = nextCredentials
-    if (!company || !user.role) return state.set({ status: "noCompany", user })
+    if (!company) return state.set({ status: "noCompany", user })
 
     engine ??= await startSyncEngine({
       services,
       token,
+      queryClient,
       definitions,
       account: { userId: user.id, userName: user.name, companyId: company.id, role: user.role },
       onProblem: (error) => handleProblem(token, error),
@@ -105,12 +114,10 @@ export function createSession(
   async function refreshProfile(): Promise<void> {
     if (!credentials) return
     const { token } = credentials
-    const fetchedMe = await readData(createTokenClient(token).GET("/api/me")).catch(
-      async (error: unknown) => {
-        if (error instanceof ApiError && error.status === 401) await expireToken(token)
-        throw error
-      },
-    )
+    const fetchedMe = await fetchProfile(token).catch(async (error: unknown) => {
+      if (error instanceof ApiError && error.status === 401) await expireToken(token)
+      throw error
+    })
     await runTransition(async () => {
       if (token !== credentials?.token) return
       const me = replaceEqualDeep(credentials.me, fetchedMe)
@@ -138,25 +145,29 @@ export function createSession(
     if (namespace && discardsUnsent) await removeUnsentData(services, namespace)
   }
 
+  async function restoreCredentials(): Promise<void> {
+    const { token, me: storedMe } = await credentialStore.read()
+    // The iOS keychain keeps a token through a reinstall, which removes the profile.
+    const me = token && (storedMe ?? (await fetchProfile(token).catch(logError)))
+    if (!token || !me) return state.set({ status: "signedOut" })
+    if (!storedMe) await credentialStore.updateProfile({ token, me })
+    await applyCredentials({ token, me })
+    if (storedMe) refreshProfile().catch(logError)
+  }
+
   return {
     state,
     publicApi: createApiClient({ serverUrl }),
+    queryClient,
     refreshProfile,
 
     restore: () =>
-      runTransition(async () => {
-        try {
-          const storedCredentials = await credentialStore.read()
-          if (!storedCredentials) return state.set({ status: "signedOut" })
-          await applyCredentials(storedCredentials)
-          refreshProfile().catch(logError)
-        } catch (error) {
-          state.set({ status: "failed", error })
-        }
-      }),
+      runTransition(restoreCredentials).catch((error: unknown) =>
+        state.set({ status: "failed", error }),
+      ),
 
     async signIn(token) {
-      const me = await readData(createTokenClient(token).GET("/api/me"))
+      const me = await fetchProfile(token)
       await runTransition(async () => {
         await endSession(false)
         await credentialStore.write({ token, me })

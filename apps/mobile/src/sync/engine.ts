@@ -1,3 +1,5 @@
+import type { QueryClient } from "@tanstack/query-core"
+
 import { ApiError } from "../api/errors"
 import type { ApiClient } from "../api/types"
 import type { SyncServices } from "../services/sync-types"
@@ -28,6 +30,7 @@ export type SyncEngineOptions = {
   services: SyncServices
   account: Account
   token: string
+  queryClient: QueryClient
   definitions?: readonly OperationDefinition[]
   /** Called with each problem response, so that the session can react to a 401 or 403. */
   onProblem: (error: ApiError) => void
@@ -58,7 +61,7 @@ export type SyncEngine = SummaryReader & {
 
 /** Starts syncing one account. Resolves when its outbox is loaded; the lists follow. */
 export async function startSyncEngine(options: SyncEngineOptions): Promise<SyncEngine> {
-  const { services, account, token, definitions = operationDefinitions } = options
+  const { services, account, token, queryClient, definitions = operationDefinitions } = options
   const controller = new AbortController()
   const { signal } = controller
   const namespace = getAccountNamespace(services.serverUrl, account)
@@ -70,7 +73,7 @@ export async function startSyncEngine(options: SyncEngineOptions): Promise<SyncE
   const connection = createConnection(context, token, options.onProblem)
   const storage = createOutboxStorage(context, definitions)
   const records = createRecords(account, storage.operations)
-  const queries = createQueries(context, connection.api)
+  const queries = createQueries(context, connection.api, queryClient)
   const images = createImages(context, connection, storage.operations)
   const drafts = createStoredValues(context, "draft")
   const preferences = createStoredValues(context, "preference")
@@ -96,7 +99,7 @@ export async function startSyncEngine(options: SyncEngineOptions): Promise<SyncE
   )
 
   function refetchFailedQueries(): void {
-    void queries.queryClient.invalidateQueries({
+    void queryClient.invalidateQueries({
       predicate: (query) => query.state.status === "error",
     })
   }

@@ -31,7 +31,6 @@ export function getQueryKey(key: string): readonly [scope: string, key: string] 
 
 /** Server responses that are stored per query. Data is null for a record that the server refuses. */
 export type Queries = {
-  queryClient: QueryClient
   load: () => Promise<void>
   /** Returns the data in memory, or undefined. */
   getLoaded: (key: string) => unknown
@@ -51,19 +50,25 @@ type QueryState = {
   appliedRequestNumber: number
 }
 
-export function createQueries(
-  { namespace, services, signal }: AccountContext,
-  api: ApiClient,
-): Queries {
-  const { cacheStore } = services
-  const statesByKey = new Map<string, QueryState>()
+export function createQueryClient(): QueryClient {
   // The engine tracks the connection itself, and refetches when it returns.
-  const queryClient = new QueryClient({
+  return new QueryClient({
     defaultOptions: {
       queries: { networkMode: "always", retry: false, refetchOnWindowFocus: false },
       mutations: { networkMode: "always" },
     },
   })
+}
+
+/** Empties `queryClient` now and when the engine stops, so that no account sees another's data. */
+export function createQueries(
+  { namespace, services, signal }: AccountContext,
+  api: ApiClient,
+  queryClient: QueryClient,
+): Queries {
+  const { cacheStore } = services
+  const statesByKey = new Map<string, QueryState>()
+  queryClient.clear()
   signal.addEventListener("abort", () => queryClient.clear())
 
   function getState(key: string): QueryState {
@@ -125,7 +130,6 @@ export function createQueries(
   }
 
   return {
-    queryClient,
     refresh,
     getLoaded: (key) => queryClient.getQueryData(getQueryKey(key)),
     isFresh: (key) => statesByKey.get(key)?.isFresh ?? false,

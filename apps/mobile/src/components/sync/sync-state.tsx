@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from "react"
+import { View } from "react-native"
+
+import { useSyncState } from "../../hooks/sync/use-outbox"
+import { cn, Icon, Text } from "../ui"
+
+type SyncStateProps = {
+  /** The id of a row, or of a record for every change under it. */
+  id: string
+  className?: string
+}
+
+/** "pending sync", or the server's reason for a rejection. The bar under the header opens the sheet. */
+export function SyncState({ id, className }: SyncStateProps): ReactElement | null {
+  const state = useSyncState(id)
+  if (state.status === "synced") return null
+
+  const isRejected = state.status === "rejected"
+  const color = isRejected ? "destructive" : "warning"
+  return (
+    <View className={cn("shrink flex-row items-center gap-1.5", className)}>
+      <Icon name={isRejected ? "alert-circle" : "clock"} size={14} color={color} />
+      <Text variant="caption" color={color} className="shrink font-medium">
+        {isRejected ? `Rejected: ${state.message}` : "pending sync"}
+      </Text>
+    </View>
+  )
+}
+
+export function SyncedRow({
+  id,
+  className,
+  children,
+}: SyncStateProps & { children: ReactNode }): ReactElement {
+  return (
+    <View className={className}>
+      {children}
+      <SyncState id={id} className="pt-1" />
+    </View>
+  )
+}

@@ -1,0 +1,17 @@
+import { FakeClipboardService } from "./fakes/fake-clipboard-service"
+import type { FakeDevice } from "./fakes/fake-device"
+import { FakeDocumentPicker } from "./fakes/fake-document-picker"
+import { FakeExternalLinks } from "./fakes/fake-external-links"
+import { FakePhotoPicker } from "./fakes/fake-photo-picker"
+import { FakeSharingService } from "./fakes/fake-sharing-service"
+
+export function createFakeServices(device: FakeDevice) {
+  return {
+    ...device.createServices(),
+    clipboard: new FakeClipboardService(),
+    documentPicker: new FakeDocumentPicker(),
+    externalLinks: new FakeExternalLinks(),
+    photoPicker: new FakePhotoPicker(),
+    sharing: new FakeSharingService(),
+  }
+}
