@@ -19,7 +19,7 @@ export class InMemoryTokenStore implements TokenStore {
 
 export class InMemoryKeyValueStore implements KeyValueStore {
   isFull = false
-  private listener: ((keys: string[]) => void) | undefined
+  listener: ((keys: string[]) => void) | undefined
 
   constructor(
     readonly values = new Map<string, string>(),

@@ -88,7 +88,7 @@ function usePersistedQuery(query: PersistedQuery, isEnabled: boolean): QueryResu
     isLoading: data === undefined && error === null,
     isPartial: false,
     async refetch() {
-      await fetched.refetch()
+      if (isEnabled) await fetched.refetch()
     },
   }
 }
@@ -105,10 +105,10 @@ function createStructuralSharing(): (value: unknown) => unknown {
 
 export function useDetail<Type extends EntityType>(
   entityType: Type,
-  requestedId: string,
+  requestedId: string | null,
 ): QueryResult<DetailOf<Type>> {
   const { records, outbox } = useSyncEngine()
-  const id = useSyncExternalStore(records.subscribe, () => records.resolveId(requestedId))
+  const id = useSyncExternalStore(records.subscribe, () => records.resolveId(requestedId ?? ""))
   const summary = useSyncExternalStore(records.subscribe, () => records.getSummary(entityType, id))
   const overlays = useSyncExternalStore(records.subscribe, () =>
     records.getOverlays({ layer: "detail", entityType, id }),
@@ -117,7 +117,8 @@ export function useDetail<Type extends EntityType>(
     records.subscribe,
     () => findCreate(outbox.operations.get(), id)?.status,
   )
-  const isOnServer = createStatus === undefined || createStatus === "acknowledged"
+  const isOnServer =
+    requestedId !== null && (createStatus === undefined || createStatus === "acknowledged")
   const query = usePersistedQuery(createDetailQuery({ entityType, id }), isOnServer)
   const fetched = query.data
 
@@ -131,7 +132,7 @@ export function useDetail<Type extends EntityType>(
 
   return {
     data,
-    isLoading: data === undefined && query.isLoading,
+    isLoading: requestedId !== null && data === undefined && query.isLoading,
     isPartial: data !== undefined && fetched === undefined && createStatus === undefined,
     error: data === undefined ? query.error : null,
     refetch: query.refetch,
