@@ -1,8 +1,8 @@
 import { authenticateRequest, requireMember } from "../auth/authenticate"
-import { runAsMember } from "../db/company-context"
 import { ALL_ROLES, defineStreamingRoute } from "../http/define-route"
 import { changePageSchema, changeQuerySchema } from "./schemas"
 import { readChangePage } from "./service"
+import { readSharedChangePage } from "./shared-reads"
 
 const MAX_WAIT_MS = 25_000
 
@@ -32,11 +32,13 @@ export const syncRoutes = [
 
       await nextChange
       if (waitController.signal.aborted) return page
-      // The change may be this user's removal or new role.
+      const nextPage = await readSharedChangePage(dependencies.database, user, query.cursor)
+      if (!nextPage.invalidations.some(({ entityType }) => entityType === "company"))
+        return nextPage
+
+      // A change to the company may be this user's removal or new role.
       const currentUser = requireMember(await authenticateRequest(request, dependencies), ALL_ROLES)
-      return runAsMember(dependencies.database, currentUser, (context) =>
-        readChangePage(context, query.cursor),
-      )
+      return readSharedChangePage(dependencies.database, currentUser, query.cursor)
     },
   }),
 ]
