@@ -1,4 +1,10 @@
+import { leadRoutes } from "../screens/leads/routes"
+import { propertyRoutes } from "../screens/properties/routes"
 import type { FeatureRoutes } from "./types"
 
 /** Every feature's routes. Tabs appear in this order. */
-export const FEATURE_ROUTES: readonly FeatureRoutes[] = []
+export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
+  // One line per feature.
+  leadRoutes,
+  propertyRoutes,
+]

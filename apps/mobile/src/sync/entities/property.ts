@@ -8,6 +8,6 @@ export const propertyEntity = defineListEntity<
 >({
   compareSummaries: compareByLastActivity,
   fetchDetail: (api, id) => readData(api.GET("/api/properties/{id}", { params: { path: { id } } })),
-  buildDetail: (summary, fetched) => ({ inspections: [], ...fetched, ...summary }),
+  buildDetail: (summary, fetched) => ({ inspections: [], attachments: [], ...fetched, ...summary }),
   selectPrefetched: (summaries) => summaries.slice(0, PREFETCHED_RECORD_COUNT),
 })

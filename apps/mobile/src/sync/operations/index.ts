@@ -1,5 +1,9 @@
 import type { OperationDefinition } from "./define"
+import { leadOperations } from "./lead"
+import { propertyOperations } from "./property"
 
 export const operationDefinitions: OperationDefinition[] = [
   // One line per feature.
+  ...leadOperations,
+  ...propertyOperations,
 ]

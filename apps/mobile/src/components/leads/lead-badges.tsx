@@ -1,0 +1,17 @@
+import { LEAD_TYPE_LABELS } from "@wythe/domain/leads"
+import type { ReactElement } from "react"
+
+import type { Schemas } from "../../api/types"
+import { SyncState } from "../sync/sync-state"
+import { Badge, BadgeRow } from "../ui"
+
+/** The badges of a row in the Leads list. */
+export function LeadBadges({ lead }: { lead: Schemas["LeadSummary"] }): ReactElement {
+  return (
+    <BadgeRow>
+      <Badge label={LEAD_TYPE_LABELS[lead.type]} />
+      {lead.qualified && <Badge label="Qualified" tone="success" icon="check" />}
+      <SyncState id={lead.id} />
+    </BadgeRow>
+  )
+}

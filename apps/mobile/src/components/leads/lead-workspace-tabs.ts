@@ -1,0 +1,15 @@
+import type { ComponentType } from "react"
+
+import { LeadActivityTab } from "./lead-activity-tab"
+import { LeadNotesTab } from "./lead-notes-tab"
+import { LeadPropertyTab } from "./lead-property-tab"
+import type { LeadTabProps } from "./lead-tab-props"
+
+type LeadWorkspaceTab = { value: string; label: string; component: ComponentType<LeadTabProps> }
+
+/** `value` is the `tab` param of the LeadWorkspace route. The first tab is the default. */
+export const LEAD_WORKSPACE_TABS: readonly [LeadWorkspaceTab, ...LeadWorkspaceTab[]] = [
+  { value: "activity", label: "Activity", component: LeadActivityTab },
+  { value: "notes", label: "Notes", component: LeadNotesTab },
+  { value: "property", label: "Property", component: LeadPropertyTab },
+]

@@ -1,0 +1,8 @@
+import type { ComponentType } from "react"
+
+import type { Schemas } from "../../api/types"
+
+type PropertyActionTile = ComponentType<{ property: Schemas["PropertySummary"] }>
+
+/** The tiles at the top of Property Detail, from left to right. Each renders an ActionTile. */
+export const PROPERTY_ACTION_TILES: readonly PropertyActionTile[] = []

@@ -1,0 +1,7 @@
+import type { Schemas } from "../../api/types"
+import type { HistoryEntry } from "./history-entry"
+
+type HistorySource = (property: Schemas["PropertyDetail"]) => HistoryEntry[]
+
+/** Each feature's events at a property. Property Detail joins them in one timeline. */
+export const PROPERTY_HISTORY_SOURCES: readonly HistorySource[] = []

@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from "react"
+
+import { getErrorMessage } from "../../api/errors"
+import { Banner, EmptyState, IconTile, ListRow, SearchField } from "../ui"
+import { RecordList } from "./record-list"
+
+export type PickerAddOption = {
+  label: string
+  description: string
+  /** Why the typed text cannot become a record. */
+  disabledReason?: string
+  add: () => Promise<void>
+}
+
+type RecordPickerProps<Item> = {
+  query: string
+  onChangeQuery: (query: string) => void
+  placeholder: string
+  records: readonly Item[]
+  renderRow: (record: Item) => ReactElement
+  /** The first row, which makes a record of the typed text. */
+  addOption: PickerAddOption | undefined
+  emptyMessage: string
+}
+
+/** The body of a picker's sheet: search, a row that adds the typed text, and the matches. */
+export function RecordPicker<Item extends { id: string }>({
+  query,
+  onChangeQuery,
+  placeholder,
+  records,
+  renderRow,
+  addOption,
+  emptyMessage,
+}: RecordPickerProps<Item>): ReactElement {
+  const [isAdding, setIsAdding] = useState(false)
+  const [error, setError] = useState<string>()
+
+  function addRecord(option: PickerAddOption): void {
+    setIsAdding(true)
+    option.add().catch((addError: unknown) => {
+      setError(getErrorMessage(addError))
+      setIsAdding(false)
+    })
+  }
+
+  return (
+    <>
+      <SearchField
+        value={query}
+        onChangeText={onChangeQuery}
+        placeholder={placeholder}
+        className="mx-4 mb-2"
+      />
+      {error ? <Banner tone="destructive" title={error} className="mx-4 mb-2" /> : null}
+      {addOption && (
+        <ListRow
+          title={addOption.label}
+          subtitle={addOption.description}
+          leading={<IconTile icon="plus" />}
+          disabledReason={isAdding ? "Saving…" : addOption.disabledReason}
+          onPress={() => addRecord(addOption)}
+        />
+      )}
+      <RecordList
+        records={records}
+        renderRow={renderRow}
+        filterKey={query}
+        emptyState={
+          <EmptyState
+            icon="search"
+            title={query ? "No matches" : "Nothing to choose yet"}
+            message={query ? undefined : emptyMessage}
+          />
+        }
+      />
+    </>
+  )
+}

@@ -1,0 +1,60 @@
+import {
+  NavigationContext,
+  type NavigationProp,
+  NavigationRouteContext,
+  type NavigationState,
+  type ParamListBase,
+} from "@react-navigation/native"
+import { createContext, type ReactElement, type ReactNode } from "react"
+import { View } from "react-native"
+
+import { useBreakpoints } from "../components/ui"
+import { findActiveTab } from "./active-tab"
+import { CoveredEdges } from "./covered-edges"
+import { OpenRouteContext } from "./hooks"
+import { findScreen } from "./route-table"
+import { ScreenBoundary } from "./screen-boundary"
+import type { TabDefinition } from "./types"
+
+export const IsListVisibleContext = createContext(false)
+
+type SplitViewProps = {
+  tabs: readonly TabDefinition[]
+  state: NavigationState
+  descriptors: Record<string, { navigation: NavigationProp<ParamListBase> }>
+  children: ReactNode
+}
+
+/** The stack's layout. On a wide screen it keeps the active tab's list to the left of the stack. */
+export function SplitView({ tabs, state, descriptors, children }: SplitViewProps): ReactElement {
+  const { isSplit } = useBreakpoints()
+  const [tabsRoute, openRoute] = state.routes
+  const tab = findActiveTab(tabs, state)
+  const topScreen = findScreen(state.routes.at(-1)?.name)
+  const hasList = isSplit && tabsRoute?.name === "Tabs" && tab?.emptyDetail !== undefined
+  const isListCovered = topScreen !== undefined && (!topScreen.tab || topScreen.isFullWidth)
+  const isListVisible = hasList && !isListCovered
+  return (
+    <View className="flex-1 flex-row">
+      {hasList && (
+        <View className={isListVisible ? "border-border w-[370px] border-r" : "hidden"}>
+          {/* The list navigates as the Tabs route does on a phone. */}
+          <NavigationRouteContext value={tabsRoute}>
+            <NavigationContext value={descriptors[tabsRoute.key]?.navigation}>
+              <OpenRouteContext value={openRoute}>
+                <CoveredEdges right>
+                  <ScreenBoundary key={tab.name}>
+                    <tab.component />
+                  </ScreenBoundary>
+                </CoveredEdges>
+              </OpenRouteContext>
+            </NavigationContext>
+          </NavigationRouteContext>
+        </View>
+      )}
+      <View className="flex-1">
+        <IsListVisibleContext value={isListVisible}>{children}</IsListVisibleContext>
+      </View>
+    </View>
+  )
+}
