@@ -1,5 +1,7 @@
+import { inspectionRoutes } from "../screens/inspections/routes"
 import { leadRoutes } from "../screens/leads/routes"
 import { propertyRoutes } from "../screens/properties/routes"
+import { reportRoutes } from "../screens/reports/routes"
 import type { FeatureRoutes } from "./types"
 
 /** Every feature's routes. Tabs appear in this order. */
@@ -7,4 +9,6 @@ export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   // One line per feature.
   leadRoutes,
   propertyRoutes,
+  inspectionRoutes,
+  reportRoutes,
 ]

@@ -1,8 +1,12 @@
 import type { ComponentType } from "react"
 
 import type { Schemas } from "../../api/types"
+import { NewInspectionTile } from "../inspections/new-inspection-tile"
 
 type PropertyActionTile = ComponentType<{ property: Schemas["PropertySummary"] }>
 
 /** The tiles at the top of Property Detail, from left to right. Each renders an ActionTile. */
-export const PROPERTY_ACTION_TILES: readonly PropertyActionTile[] = []
+export const PROPERTY_ACTION_TILES: readonly PropertyActionTile[] = [
+  // One line per feature.
+  NewInspectionTile,
+]

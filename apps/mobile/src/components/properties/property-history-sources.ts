@@ -1,7 +1,11 @@
 import type { Schemas } from "../../api/types"
+import { listInspectionHistory } from "../inspections/inspection-history-entry"
 import type { HistoryEntry } from "./history-entry"
 
 type HistorySource = (property: Schemas["PropertyDetail"]) => HistoryEntry[]
 
 /** Each feature's events at a property. Property Detail joins them in one timeline. */
-export const PROPERTY_HISTORY_SOURCES: readonly HistorySource[] = []
+export const PROPERTY_HISTORY_SOURCES: readonly HistorySource[] = [
+  // One line per feature.
+  listInspectionHistory,
+]

@@ -1,11 +1,15 @@
 import type { CompanyQuery } from "./define"
+import { inspectionEntity } from "./inspection"
 import { leadEntity } from "./lead"
 import { propertyEntity } from "./property"
+import { reportEntity } from "./report"
 
 /** Keyed by the change feed's `entityType`. Lists load from the cache in this order. */
 export const entities = {
   lead: leadEntity,
   property: propertyEntity,
+  inspection: inspectionEntity,
+  report: reportEntity,
 }
 
 /** Company queries that must work offline before any screen has shown them. */

@@ -1,4 +1,5 @@
 import type { OperationDefinition } from "./define"
+import { inspectionOperations } from "./inspection"
 import { leadOperations } from "./lead"
 import { propertyOperations } from "./property"
 
@@ -6,4 +7,5 @@ export const operationDefinitions: OperationDefinition[] = [
   // One line per feature.
   ...leadOperations,
   ...propertyOperations,
+  ...inspectionOperations,
 ]

@@ -1,0 +1,47 @@
+import { type Finding, type FindingFields, findingFieldsSchema } from "@wythe/domain/inspections"
+import { useState } from "react"
+
+import { getErrorMessage } from "../../api/errors"
+import type { InspectionActions } from "./use-inspection-actions"
+
+type FieldErrors = Partial<Record<string, string>>
+
+export type FindingEditor = {
+  fields: FindingFields
+  fieldErrors: FieldErrors
+  saveError: string | null
+  /** Applies `changes` and saves. With no changes it retries the save. */
+  editFields: (changes: Partial<FindingFields>) => void
+}
+
+function getFieldErrors(fields: FindingFields): FieldErrors {
+  const issues = findingFieldsSchema.safeParse(fields).error?.issues ?? []
+  return Object.fromEntries(issues.map((issue) => [issue.path[0], issue.message]))
+}
+
+/** Saves a finding as it is edited. An invalid field keeps its last saved value until it is corrected. */
+export function useFindingEditor(
+  finding: Finding,
+  saveFindings: InspectionActions["saveFindings"],
+): FindingEditor {
+  // Kept over the stored finding, which arrives later and trimmed, so that typing is never reset.
+  const [edits, setEdits] = useState<Partial<FindingFields>>({})
+  const [saveError, setSaveError] = useState<string | null>(null)
+  const fields = { ...finding, ...edits }
+
+  function editFields(changes: Partial<FindingFields>): void {
+    const nextEdits = { ...edits, ...changes }
+    setEdits(nextEdits)
+
+    const errors = getFieldErrors({ ...finding, ...nextEdits })
+    const validEdits = Object.fromEntries(
+      Object.entries(nextEdits).filter(([name]) => !errors[name]),
+    )
+    saveFindings([{ ...finding, ...validEdits }]).then(
+      () => setSaveError(null),
+      (error: unknown) => setSaveError(getErrorMessage(error)),
+    )
+  }
+
+  return { fields, fieldErrors: getFieldErrors(fields), saveError, editFields }
+}
