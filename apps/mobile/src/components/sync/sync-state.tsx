@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 
 import { useSyncState } from "../../hooks/sync/use-outbox"
-import { cn, Icon, Text } from "../ui"
+import { Badge, cn, Icon, Text } from "../ui"
 
 type SyncStateProps = {
   /** The id of a row, or of a record for every change under it. */
@@ -14,14 +14,18 @@ type SyncStateProps = {
 export function SyncState({ id, className }: SyncStateProps): ReactElement | null {
   const state = useSyncState(id)
   if (state.status === "synced") return null
-
-  const isRejected = state.status === "rejected"
-  const color = isRejected ? "destructive" : "warning"
+  if (state.status === "pending") {
+    return (
+      <View className={cn("flex-row", className)}>
+        <Badge label="pending sync" icon="upload-cloud" />
+      </View>
+    )
+  }
   return (
     <View className={cn("shrink flex-row items-center gap-1.5", className)}>
-      <Icon name={isRejected ? "alert-circle" : "clock"} size={14} color={color} />
-      <Text variant="caption" color={color} className="shrink font-medium">
-        {isRejected ? `Rejected: ${state.message}` : "pending sync"}
+      <Icon name="alert-circle" size={14} color="destructive" />
+      <Text variant="caption" color="destructive" className="shrink font-medium">
+        Rejected: {state.message}
       </Text>
     </View>
   )

@@ -34,7 +34,7 @@ export type QueryResult<Data> = {
   isLoading: boolean
   /** `data` was built from the summary alone, because the detail is not on this device. */
   isPartial: boolean
-  /** Set only when there is no data to show. */
+  /** Why `data` is missing or partial. A failed refetch of complete data sets no error. */
   error: Error | null
   refetch: () => Promise<void>
 }
@@ -130,11 +130,12 @@ export function useDetail<Type extends EntityType>(
     return shareStructure(applyOverlays(overlays, detail)) as DetailOf<Type> | undefined
   }, [entityType, summary, fetched, overlays, shareStructure])
 
+  const isPartial = data !== undefined && fetched === undefined && createStatus === undefined
   return {
     data,
     isLoading: requestedId !== null && data === undefined && query.isLoading,
-    isPartial: data !== undefined && fetched === undefined && createStatus === undefined,
-    error: data === undefined ? query.error : null,
+    isPartial,
+    error: data === undefined || isPartial ? query.error : null,
     refetch: query.refetch,
   }
 }

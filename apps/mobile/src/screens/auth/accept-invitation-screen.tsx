@@ -68,9 +68,9 @@ export function AcceptInvitationScreen({
 
   return (
     <AuthLayout title="Join your company" subtitle="Checking your invitation">
-      <SkeletonGroup className="gap-6">
-        <Skeleton className="h-14 rounded-lg" />
-        <Skeleton className="h-14 rounded-lg" />
+      <SkeletonGroup>
+        <Skeleton className="mb-6 h-14 rounded-lg" />
+        <Skeleton className="mb-6 h-14 rounded-lg" />
         <Skeleton className="h-14 rounded-lg" />
       </SkeletonGroup>
     </AuthLayout>

@@ -58,6 +58,8 @@ type OrderingOptions<Payload> = {
   waitsForRecord?: boolean
   /** Allows operations on different subjects of one record to be sent in parallel. */
   isCommutative?: boolean
+  /** Delays sending, so that the edits of a user who is still typing merge into one request. */
+  sendDelayMs?: number
   /** Joins two consecutive edits of one subject, if the server cannot have applied the first. */
   merge?(earlier: Payload, later: Payload): Payload
 }

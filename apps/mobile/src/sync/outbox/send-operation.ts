@@ -45,7 +45,7 @@ export async function sendOperation(
 
     const uri = file && (await services.outboxFileStore.getUri(file.path))
     if (!file || !uri) return MISSING_FILE
-    const fields = definition.getFields(payload)
+    const fields = { fileName: file.fileName, ...definition.getFields(payload) }
     const upload = { path: "/api/attachments", fields, file: { ...file, uri }, onProgress }
     const receipt = uploadReceiptSchema.parse(await connection.uploadFile(upload, { headers }))
     const isComplete = receipt.id === operation.subjectId && receipt.byteCount === file.byteCount

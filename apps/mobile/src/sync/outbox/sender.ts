@@ -36,8 +36,8 @@ export function createSender(
   const inFlight = new Map<string, Operation>()
   const failureCounts = new Map<string, number>()
   const backoffTimers = new Map<string, Timer>()
-  // An entry is null once its undo window has ended.
-  const undoTimers = new Map<string, Timer | null>()
+  // Keyed by idempotency key, so that a merge restarts the delay. An ended delay is null.
+  const delayTimers = new Map<string, Timer | null>()
   let isSending = false
   let notifySendLoop = (): void => {}
 
@@ -47,14 +47,15 @@ export function createSender(
     else if (previousTransfer) transfers.set(otherTransfers)
   }
 
-  function startUndoWindows(): void {
-    for (const { id, status, undoWindowMs } of storage.operations.get()) {
-      if (undoWindowMs === undefined || status !== "queued" || undoTimers.has(id)) continue
-      const endUndoWindow = (): void => {
-        undoTimers.set(id, null)
+  function startSendDelays(): void {
+    for (const { idempotencyKey, status, undoWindowMs, definition } of storage.operations.get()) {
+      const delayMs = undoWindowMs ?? definition.sendDelayMs
+      if (delayMs === undefined || status !== "queued" || delayTimers.has(idempotencyKey)) continue
+      const endDelay = (): void => {
+        delayTimers.set(idempotencyKey, null)
         requestSend()
       }
-      undoTimers.set(id, setTimeout(endUndoWindow, undoWindowMs))
+      delayTimers.set(idempotencyKey, setTimeout(endDelay, delayMs))
     }
   }
 
@@ -79,7 +80,8 @@ export function createSender(
   function listReadyOperations(): Operation[] {
     if (signal.aborted || !connection.isOnline.get()) return []
     return listUnblockedOperations(storage.operations.get(), resolveId).filter(
-      ({ id }) => !inFlight.has(id) && !backoffTimers.has(id) && !undoTimers.get(id),
+      ({ id, idempotencyKey }) =>
+        !inFlight.has(id) && !backoffTimers.has(id) && !delayTimers.get(idempotencyKey),
     )
   }
 
@@ -141,7 +143,7 @@ export function createSender(
 
   function requestSend(): void {
     if (signal.aborted) return
-    startUndoWindows()
+    startSendDelays()
     if (isSending) return notifySendLoop()
     if (listReadyOperations().length === 0) return
     isSending = true
@@ -158,7 +160,7 @@ export function createSender(
       connection.isOnline.subscribe(requestSend)
       signal.addEventListener("abort", () => {
         clearBackoff()
-        for (const timer of undoTimers.values()) clearTimeout(timer ?? undefined)
+        for (const timer of delayTimers.values()) clearTimeout(timer ?? undefined)
       })
       requestSend()
     },
