@@ -40,7 +40,7 @@ const SEED_INSPECTIONS: SeedInspection[] = [
         assembly: "Chimney",
         conditionCode: "crack_wide",
         location: "Above roofline, north face",
-        notes: "About 1/4 in. wide, stepping down through nine courses. No lean.",
+        notes: "About 1/4 in. wide, stepping down along the joints. No lean.",
         quantity: 4,
         pictures: [{ material: "brick", defect: "steppedCrack", seed: 1 }],
       },

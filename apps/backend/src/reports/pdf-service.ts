@@ -56,40 +56,50 @@ export async function readLetterhead(
   }
 }
 
-async function renderReportPdf(dependencies: Dependencies, report: ReportRow): Promise<Uint8Array> {
-  const { companyId, content, sourceType } = report
-  return reportPdfRenderers[sourceType]({
+/** Another server may build the same PDF at once. The first to be recorded is kept, and its key returned. */
+async function buildReportPdf(dependencies: Dependencies, report: ReportRow): Promise<string> {
+  const { database, storage } = dependencies
+  const { companyId, id, content, sourceType } = report
+  const pdf = await reportPdfRenderers[sourceType]({
     report,
     ...(await readLetterhead(dependencies, companyId)),
     photoJpegs: await readPrintJpegs(dependencies, companyId, listReportPhotoIds(content)),
   })
+
+  const newKey = createStorageKey(companyId, "reports")
+  await writeStoredFiles(storage, { [newKey]: pdf })
+  const rows = await runInCompany(database, companyId, ({ transaction }) =>
+    transaction
+      .update(reports)
+      .set({ pdfStorageKey: sql`coalesce(${reports.pdfStorageKey}, ${newKey})` })
+      .where(eq(reports.id, id))
+      .returning({ pdfStorageKey: sql<string>`${reports.pdfStorageKey}` }),
+  )
+  const { pdfStorageKey } = getOnlyRow(rows)
+  if (pdfStorageKey !== newKey) await deleteStoredFiles(storage, [newKey])
+  return pdfStorageKey
 }
 
-/**
- * Returns the report with its stored PDF, which it builds if there is none. A download may race the
- * job: the first PDF to be recorded is kept, so every reader gets the same bytes.
- */
+/** A download straight after Complete waits for the job's build instead of repeating it. */
+const runningBuilds = new Map<string, Promise<string>>()
+
+/** Returns the report with its stored PDF, which it builds if there is none. */
 export async function ensureReportPdf(
   dependencies: Dependencies,
   companyId: string,
   reportId: string,
 ): Promise<ReportRow & { pdfStorageKey: string }> {
-  const { database, storage } = dependencies
-  const report = await runInCompany(database, companyId, (context) => getReport(context, reportId))
+  const report = await runInCompany(dependencies.database, companyId, (context) =>
+    getReport(context, reportId),
+  )
   if (report.pdfStorageKey !== null) return { ...report, pdfStorageKey: report.pdfStorageKey }
 
-  const newKey = createStorageKey(companyId, "reports")
-  await writeStoredFiles(storage, { [newKey]: await renderReportPdf(dependencies, report) })
-  const rows = await runInCompany(database, companyId, ({ transaction }) =>
-    transaction
-      .update(reports)
-      .set({ pdfStorageKey: sql`coalesce(${reports.pdfStorageKey}, ${newKey})` })
-      .where(eq(reports.id, reportId))
-      .returning({ pdfStorageKey: sql<string>`${reports.pdfStorageKey}` }),
-  )
-  const { pdfStorageKey } = getOnlyRow(rows)
-  if (pdfStorageKey !== newKey) await deleteStoredFiles(storage, [newKey])
-  return { ...report, pdfStorageKey }
+  const buildKey = `${companyId}/${reportId}`
+  const build =
+    runningBuilds.get(buildKey) ??
+    buildReportPdf(dependencies, report).finally(() => runningBuilds.delete(buildKey))
+  runningBuilds.set(buildKey, build)
+  return { ...report, pdfStorageKey: await build }
 }
 
 export function getReportFilePath(reportId: string): string {

@@ -18,7 +18,7 @@ export type FileStorage = {
   write: (key: string, content: FileContent) => Promise<void>
   openStream: (key: string, range?: ByteRange) => Promise<Readable>
   /** For deleting, listing and metadata. */
-  disk: Pick<Disk, "delete" | "listAll" | "getMetaData">
+  disk: Pick<Disk, "delete" | "deleteAll" | "listAll" | "getMetaData">
 }
 
 export async function readStoredFile(storage: FileStorage, key: string): Promise<Buffer> {
