@@ -51,3 +51,7 @@ export async function limitFailedAttempts<Result>(
   for (const limit of limits) await createLimiter(database, limit).reward(hashSha256(limit.subject))
   return result
 }
+
+export async function clearRateLimit(database: Database, limit: RateLimit): Promise<void> {
+  await createLimiter(database, limit).delete(hashSha256(limit.subject))
+}

@@ -1,5 +1,7 @@
+import { authRoutes } from "../screens/auth/routes"
 import { inspectionRoutes } from "../screens/inspections/routes"
 import { leadRoutes } from "../screens/leads/routes"
+import { moreRoutes } from "../screens/more/routes"
 import { propertyRoutes } from "../screens/properties/routes"
 import { reportRoutes } from "../screens/reports/routes"
 import type { FeatureRoutes } from "./types"
@@ -11,4 +13,6 @@ export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   propertyRoutes,
   inspectionRoutes,
   reportRoutes,
+  moreRoutes,
+  authRoutes,
 ]
