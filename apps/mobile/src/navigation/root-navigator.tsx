@@ -7,13 +7,14 @@ import {
   type Theme,
 } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useUniwind } from "uniwind"
 
 import { useBreakpoints, useThemeColor } from "../components/ui"
 import { useSessionState } from "../session/hooks"
 import { DrawerContent } from "./drawer-content"
 import { createLinkingOptions } from "./linking"
-import { findScreen, listPermittedTabs, type Viewer } from "./route-table"
+import { isFullWindow, listPermittedTabs, type Viewer } from "./route-table"
 import { StackNavigator } from "./stack-navigator"
 
 const DRAWER_WIDTH = 220
@@ -28,13 +29,13 @@ const linking = createLinkingOptions()
 export function RootNavigator(): ReactElement {
   const viewer = useViewer()
   const theme = useNavigationTheme()
+  const insets = useSafeAreaInsets()
   const { isWide } = useBreakpoints()
   const tabs = listPermittedTabs(viewer)
   const hasDrawer = isWide && tabs.length > 0
 
   function isDrawerVisible(route: Route<string>): boolean {
-    const topScreen = findScreen(getFocusedRouteNameFromRoute(route))
-    return hasDrawer && (topScreen === undefined || topScreen.tab !== undefined)
+    return hasDrawer && !isFullWindow(getFocusedRouteNameFromRoute(route))
   }
 
   return (
@@ -48,7 +49,10 @@ export function RootNavigator(): ReactElement {
         screenOptions={({ route }) => ({
           headerShown: false,
           drawerType: "permanent",
-          drawerStyle: { width: DRAWER_WIDTH, display: isDrawerVisible(route) ? "flex" : "none" },
+          drawerStyle: {
+            width: DRAWER_WIDTH + insets.left,
+            display: isDrawerVisible(route) ? "flex" : "none",
+          },
         })}
       >
         <Drawer.Screen name="Stack">{() => <StackNavigator viewer={viewer} />}</Drawer.Screen>

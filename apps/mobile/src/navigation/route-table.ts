@@ -12,6 +12,12 @@ export function findScreen(name: string | undefined): ScreenDefinition | undefin
   return SCREENS.find((screen) => screen.name === name)
 }
 
+/** A screen that belongs to no tab hides the drawer and the list. */
+export function isFullWindow(screenName: string | undefined): boolean {
+  const screen = findScreen(screenName)
+  return screen !== undefined && screen.tab === undefined
+}
+
 export function listPermittedTabs(viewer: Viewer): TabDefinition[] {
   if (viewer.status !== "signedIn") return []
   return TABS.filter((tab) => tab.roles?.includes(viewer.role) ?? true)

@@ -12,7 +12,7 @@ import { useBreakpoints } from "../components/ui"
 import { findActiveTab } from "./active-tab"
 import { CoveredEdges } from "./covered-edges"
 import { OpenRouteContext } from "./hooks"
-import { findScreen } from "./route-table"
+import { findScreen, isFullWindow } from "./route-table"
 import { ScreenBoundary } from "./screen-boundary"
 import type { TabDefinition } from "./types"
 
@@ -27,22 +27,22 @@ type SplitViewProps = {
 
 /** The stack's layout. On a wide screen it keeps the active tab's list to the left of the stack. */
 export function SplitView({ tabs, state, descriptors, children }: SplitViewProps): ReactElement {
-  const { isSplit } = useBreakpoints()
+  const { isWide, isSplit } = useBreakpoints()
   const [tabsRoute, openRoute] = state.routes
   const tab = findActiveTab(tabs, state)
-  const topScreen = findScreen(state.routes.at(-1)?.name)
+  const topName = state.routes.at(-1)?.name
+  const isDrawerVisible = isWide && tabs.length > 0 && !isFullWindow(topName)
   const hasList = isSplit && tabsRoute?.name === "Tabs" && tab?.emptyDetail !== undefined
-  const isListCovered = topScreen !== undefined && (!topScreen.tab || topScreen.isFullWidth)
-  const isListVisible = hasList && !isListCovered
+  const isListVisible = hasList && isDrawerVisible && !findScreen(topName)?.isFullWidth
   return (
     <View className="flex-1 flex-row">
       {hasList && (
-        <View className={isListVisible ? "border-border w-[370px] border-r" : "hidden"}>
+        <View className={isListVisible ? "w-[370px] border-r border-border" : "hidden"}>
           {/* The list navigates as the Tabs route does on a phone. */}
           <NavigationRouteContext value={tabsRoute}>
             <NavigationContext value={descriptors[tabsRoute.key]?.navigation}>
               <OpenRouteContext value={openRoute}>
-                <CoveredEdges right>
+                <CoveredEdges left right>
                   <ScreenBoundary key={tab.name}>
                     <tab.component />
                   </ScreenBoundary>
@@ -53,7 +53,9 @@ export function SplitView({ tabs, state, descriptors, children }: SplitViewProps
         </View>
       )}
       <View className="flex-1">
-        <IsListVisibleContext value={isListVisible}>{children}</IsListVisibleContext>
+        <IsListVisibleContext value={isListVisible}>
+          <CoveredEdges left={isDrawerVisible}>{children}</CoveredEdges>
+        </IsListVisibleContext>
       </View>
     </View>
   )

@@ -16,9 +16,10 @@ type RecordListProps<Item> = {
   records: readonly Item[]
   renderRow: (record: Item) => ReactElement
   /** Shown once the list has loaded and `records` is empty. */
-  emptyState: ReactElement
+  emptyState: ReactElement | null
   skeleton?: ReactElement
   header?: ReactElement
+  footer?: ReactElement
   /** The list scrolls to the top whenever this changes. Build it from the search and filters. */
   filterKey?: string
 }
@@ -30,6 +31,7 @@ export function RecordList<Item extends { id: string }>({
   emptyState,
   skeleton = <SkeletonRows hasAvatar />,
   header,
+  footer,
   filterKey,
 }: RecordListProps<Item>): ReactElement {
   const engine = useSyncEngine()
@@ -40,7 +42,7 @@ export function RecordList<Item extends { id: string }>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false })
   }, [filterKey])
 
-  function renderEmptyList(): ReactElement {
+  function renderEmptyList(): ReactElement | null {
     if (error)
       return <ErrorState message={getErrorMessage(error)} onRetry={() => void engine.syncNow()} />
     return isLoading ? skeleton : emptyState
@@ -55,6 +57,7 @@ export function RecordList<Item extends { id: string }>({
         keyExtractor={getRecordId}
         renderItem={({ item }) => renderRow(item)}
         ListHeaderComponent={header}
+        ListFooterComponent={footer}
         ListEmptyComponent={renderEmptyList()}
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={KEEP_POSITION_OFF}

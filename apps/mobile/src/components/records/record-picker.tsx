@@ -18,12 +18,12 @@ type RecordPickerProps<Item> = {
   placeholder: string
   records: readonly Item[]
   renderRow: (record: Item) => ReactElement
-  /** The first row, which makes a record of the typed text. */
+  /** Makes a record of the typed text. It follows the matches, so that they are seen first. */
   addOption: PickerAddOption | undefined
   emptyMessage: string
 }
 
-/** The body of a picker's sheet: search, a row that adds the typed text, and the matches. */
+/** The body of a picker's sheet: search, the matches, and a row that adds the typed text. */
 export function RecordPicker<Item extends { id: string }>({
   query,
   onChangeQuery,
@@ -53,25 +53,25 @@ export function RecordPicker<Item extends { id: string }>({
         className="mx-4 mb-2"
       />
       {error ? <Banner tone="destructive" title={error} className="mx-4 mb-2" /> : null}
-      {addOption && (
-        <ListRow
-          title={addOption.label}
-          subtitle={addOption.description}
-          leading={<IconTile icon="plus" />}
-          disabledReason={isAdding ? "Saving…" : addOption.disabledReason}
-          onPress={() => addRecord(addOption)}
-        />
-      )}
       <RecordList
         records={records}
         renderRow={renderRow}
         filterKey={query}
         emptyState={
-          <EmptyState
-            icon="search"
-            title={query ? "No matches" : "Nothing to choose yet"}
-            message={query ? undefined : emptyMessage}
-          />
+          query ? null : (
+            <EmptyState icon="search" title="Nothing to choose yet" message={emptyMessage} />
+          )
+        }
+        footer={
+          addOption && (
+            <ListRow
+              title={addOption.label}
+              subtitle={addOption.description}
+              leading={<IconTile icon="plus" />}
+              disabledReason={isAdding ? "Saving…" : addOption.disabledReason}
+              onPress={() => addRecord(addOption)}
+            />
+          )
         }
       />
     </>

@@ -8,6 +8,8 @@ import {
 
 const MINUTES_PER_HOUR = 60
 const DAYS_PER_WEEK = 7
+/** Within this many days, a date without its year cannot be mistaken for another. */
+const RECENT_DAY_COUNT = 330
 const countFormat = new Intl.NumberFormat("en-US")
 
 /** `Jan 4`, or `Jan 4, 2025` outside the year of `now`. Takes an ISO timestamp or date. */
@@ -35,7 +37,7 @@ export function formatDateTime(timestamp: string, now: Date = new Date()): strin
   return `${formatDay(timestamp, now)}, ${formatTime(timestamp)}`
 }
 
-/** The short age that a list row shows: `Now`, `4 min`, `1 h`, `Mon`, `Jan 4`. */
+/** The short age that a list row shows: `Now`, `4 min`, `1 h`, `Mon`, `Jan 4`, `Oct 2025`. */
 export function formatAge(timestamp: string, now: Date = new Date()): string {
   const date = parseISO(timestamp)
   const minuteCount = differenceInMinutes(now, date)
@@ -43,7 +45,8 @@ export function formatAge(timestamp: string, now: Date = new Date()): string {
   if (minuteCount < MINUTES_PER_HOUR) return `${minuteCount} min`
   const dayCount = differenceInCalendarDays(now, date)
   if (dayCount === 0) return `${Math.floor(minuteCount / MINUTES_PER_HOUR)} h`
-  return dayCount < DAYS_PER_WEEK ? format(date, "EEE") : formatDate(timestamp, now)
+  if (dayCount < DAYS_PER_WEEK) return format(date, "EEE")
+  return format(date, dayCount < RECENT_DAY_COUNT ? "MMM d" : "MMM yyyy")
 }
 
 /** `1 lead`, `2,000 leads`. */

@@ -60,7 +60,7 @@ export function ListRow({
     <>
       {icon ? <Icon name={icon} size={22} color={color} /> : leading}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-3">
+        <View className="flex-row items-start gap-3">
           <Text
             variant={icon ? "strong" : "rowTitle"}
             color={color}
@@ -70,7 +70,7 @@ export function ListRow({
             {title}
           </Text>
           {meta ? (
-            <Text variant="caption" numberOfLines={1} className="max-w-[50%]">
+            <Text variant="caption" numberOfLines={1} className="max-w-[50%] pt-0.5">
               {meta}
             </Text>
           ) : null}

@@ -24,6 +24,7 @@ export const ScreenBackContext = createContext<ScreenBack | null>(null)
 
 const READABLE_WIDTH_CLASS = "w-full max-w-3xl self-center"
 const FOCUSED_FIELD_MARGIN = 40
+const MIN_TOP_PADDING = 8
 const FILL_STYLE = { flex: 1 }
 
 export type ScreenProps = Partial<HeaderProps> & {
@@ -102,7 +103,11 @@ function ScreenFrame({ title, onBack, children, ...headerProps }: ScreenProps): 
   return (
     <View
       className="flex-1 bg-background"
-      style={{ paddingTop: insets.top + 4, paddingLeft: insets.left, paddingRight: insets.right }}
+      style={{
+        paddingTop: Math.max(insets.top, MIN_TOP_PADDING),
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      }}
     >
       {title !== undefined && <Header title={title} onBack={onBack ?? goBack} {...headerProps} />}
       <View className={READABLE_WIDTH_CLASS}>{banner}</View>

@@ -84,6 +84,7 @@ function SheetPanel({
   }, [isOpen, openFraction])
 
   const dragGesture = Gesture.Pan()
+    .withTestId("sheet-drag")
     .enabled(!isWide)
     .activeOffsetY(8)
     .onUpdate((event) => dragDistance.set(Math.max(event.translationY, 0)))

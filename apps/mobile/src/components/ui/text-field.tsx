@@ -18,6 +18,8 @@ export type TextFieldProps = TextInputProps & {
   error?: string
   /** A unit, such as "sq ft". */
   suffix?: string
+  /** Larger text, for the one value that a screen asks for. */
+  isProminent?: boolean
   ref?: Ref<TextInput>
 }
 
@@ -27,6 +29,7 @@ export function TextField({
   hint,
   error,
   suffix,
+  isProminent = false,
   secureTextEntry = false,
   className,
   onFocus,
@@ -57,6 +60,7 @@ export function TextField({
           className={cn(
             INPUT_TEXT_CLASS,
             "min-h-13 px-3.5",
+            isProminent && "min-h-16 font-semibold text-[26px]",
             inputProps.multiline && "max-h-64 min-h-28 py-3.5 web:field-sizing-content",
           )}
           onFocus={(event) => {

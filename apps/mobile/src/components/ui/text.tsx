@@ -5,7 +5,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from "react-nat
 import { cn } from "./class-names"
 import { TEXT_COLOR_CLASSES, type TextColor } from "./theme"
 
-const textVariants = cva("text-foreground", {
+const textVariants = cva("min-w-0 text-foreground", {
   variants: {
     variant: {
       display: "font-bold text-[40px] leading-[48px] tracking-tight",

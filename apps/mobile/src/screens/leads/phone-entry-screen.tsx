@@ -70,6 +70,7 @@ export function PhoneEntryScreen({ navigation }: ScreenProps<"PhoneEntry">): Rea
         name="phone"
         label="Phone number"
         hint={isNewNumber ? "No lead has this number yet." : "10 digits, or + and the country code"}
+        isProminent
         autoFocus
         onSubmitEditing={() => void submit()}
       />

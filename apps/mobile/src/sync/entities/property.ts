@@ -10,4 +10,8 @@ export const propertyEntity = defineListEntity<
   fetchDetail: (api, id) => readData(api.GET("/api/properties/{id}", { params: { path: { id } } })),
   buildDetail: (summary, fetched) => ({ inspections: [], attachments: [], ...fetched, ...summary }),
   selectPrefetched: (summaries) => summaries.slice(0, PREFETCHED_RECORD_COUNT),
+  listRelatedRecords: ({ inspections }) =>
+    inspections
+      .filter(({ status }) => status === "draft")
+      .map(({ id }) => ({ entityType: "inspection", id })),
 })
