@@ -2,22 +2,8 @@ import { ASSEMBLY_KINDS, ASSEMBLY_LABELS, type AssemblyKind } from "@wythe/domai
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { ActionTile, type IconName } from "../ui"
-
-export const ASSEMBLY_ICONS: Record<AssemblyKind, IconName> = {
-  wall: { material: "wall" },
-  chimney: { material: "home-roof" },
-  steps: { material: "stairs" },
-  foundation: { material: "home-floor-b" },
-  lintel: { material: "window-closed-variant" },
-  coping: { material: "castle" },
-  veneer: { material: "layers-outline" },
-  blockWall: { material: "view-quilt-outline" },
-  retainingWall: { material: "slope-uphill" },
-  stone: { material: "hexagon-multiple-outline" },
-  pier: { material: "pillar" },
-  fireplace: { material: "fireplace" },
-}
+import { PressableScale, Text } from "../ui"
+import { AssemblyIcon } from "./assembly-icon"
 
 export function AssemblyGrid({
   onSelect,
@@ -27,12 +13,16 @@ export function AssemblyGrid({
   return (
     <View className="flex-row flex-wrap px-3">
       {ASSEMBLY_KINDS.map((assemblyKind) => (
-        <View key={assemblyKind} className="w-1/3 flex-row p-1">
-          <ActionTile
-            label={ASSEMBLY_LABELS[assemblyKind]}
-            icon={ASSEMBLY_ICONS[assemblyKind]}
+        <View key={assemblyKind} className="w-1/3 p-1">
+          <PressableScale
             onPress={() => onSelect(assemblyKind)}
-          />
+            className="min-h-28 grow items-center gap-2 rounded-lg bg-muted px-2 pt-5 pb-2"
+          >
+            <AssemblyIcon assemblyKind={assemblyKind} size={40} />
+            <Text variant="label" maxFontSizeMultiplier={1.3} className="text-center">
+              {ASSEMBLY_LABELS[assemblyKind]}
+            </Text>
+          </PressableScale>
         </View>
       ))}
     </View>

@@ -9,7 +9,7 @@ import { PhotoThumbnail } from "../photos/photo-thumbnail"
 import { FindingBadge } from "../reports/severity-badges"
 import { SyncState } from "../sync/sync-state"
 import { BadgeRow, Button, formatCount, Icon, IconButton, joinDetails, ListRow, Text } from "../ui"
-import { ASSEMBLY_ICONS } from "./assembly-grid"
+import { AssemblyIcon } from "./assembly-icon"
 import type { Section } from "./sections"
 
 type InspectionSectionProps = {
@@ -29,8 +29,8 @@ export function InspectionSection({
 }: InspectionSectionProps): ReactElement {
   return (
     <View className="pb-3">
-      <View className="flex-row items-center gap-2.5 pr-1.5 pl-4">
-        <Icon name={ASSEMBLY_ICONS[section.assemblyKind]} size={22} />
+      <View className="flex-row items-center gap-2.5 pt-2 pr-1.5 pl-4">
+        <AssemblyIcon assemblyKind={section.assemblyKind} size={26} />
         <Text variant="heading" headingLevel={2} className="flex-1">
           {section.assembly}
         </Text>
