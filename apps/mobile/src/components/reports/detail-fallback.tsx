@@ -1,8 +1,9 @@
 import type { ReactElement } from "react"
+import { View } from "react-native"
 
 import { getErrorMessage } from "../../api/errors"
 import { useIsOnline } from "../../hooks/sync/use-sync-engine"
-import { EmptyState, ErrorState, Screen, SkeletonRows } from "../ui"
+import { EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup } from "../ui"
 
 type DetailFallbackProps = {
   title: "Inspection" | "Report"
@@ -18,7 +19,7 @@ export function DetailFallback({
   const noun = title.toLowerCase()
 
   function renderBody(): ReactElement {
-    if (isLoading) return <SkeletonRows hasAvatar hasBadges />
+    if (isLoading) return <FindingSkeletons />
     if (!isOnline)
       return (
         <EmptyState
@@ -27,9 +28,26 @@ export function DetailFallback({
           message={`This ${noun} isn’t saved on this device yet.`}
         />
       )
-    if (!error) return <EmptyState icon="file-minus" title={`This ${noun} was deleted`} />
     return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />
   }
 
   return <Screen title={title}>{renderBody()}</Screen>
+}
+
+function FindingSkeletons(): ReactElement {
+  return (
+    <SkeletonGroup>
+      <Skeleton className="mx-4 mt-4 h-6 w-40" />
+      {[0, 1, 2, 3].map((index) => (
+        <View key={index} className="flex-row gap-3 border-b border-border px-4 py-3.5">
+          <Skeleton className="size-18" />
+          <View className="flex-1 gap-2">
+            <Skeleton className="h-4 w-3/4" />
+            <Skeleton className="h-3.5 w-1/2" />
+            <Skeleton className="h-5 w-20 rounded-full" />
+          </View>
+        </View>
+      ))}
+    </SkeletonGroup>
+  )
 }

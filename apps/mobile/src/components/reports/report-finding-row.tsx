@@ -3,8 +3,8 @@ import type { ReportFinding } from "@wythe/domain/reports"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { PhotoStrip } from "../photos/photo-strip"
-import { joinDetails, Text } from "../ui"
+import { PhotoStack } from "../photos/photo-stack"
+import { BadgeRow, joinDetails, Text } from "../ui"
 import { FindingBadge } from "./severity-badges"
 
 export function ReportFindingRow({
@@ -25,24 +25,24 @@ export function ReportFindingRow({
     caption: joinDetails(sectionName, title),
   }))
   return (
-    <View className="gap-2.5 border-b border-border py-3.5">
-      <View className="flex-row items-start gap-3 px-4">
-        <View className="flex-1 gap-0.5">
-          <Text variant="rowTitle" headingLevel={3}>
-            {title}
-          </Text>
-          {details ? <Text variant="secondary">{details}</Text> : null}
+    <View className="gap-2.5 border-b border-border px-4 py-3.5">
+      <View className="flex-row items-start gap-3">
+        <PhotoStack photos={photos} subject={title} />
+        <View className="flex-1 gap-1.5">
+          <View className="gap-0.5">
+            <Text variant="rowTitle" headingLevel={3}>
+              {title}
+            </Text>
+            {details ? <Text variant="secondary">{details}</Text> : null}
+          </View>
+          <BadgeRow>
+            <FindingBadge finding={finding} />
+          </BadgeRow>
         </View>
-        <FindingBadge finding={finding} />
       </View>
-      <PhotoStrip photos={photos} subject={title} />
-      {notes ? (
-        <Text selectable className="px-4">
-          {notes}
-        </Text>
-      ) : null}
+      {notes ? <Text selectable>{notes}</Text> : null}
       {repair ? (
-        <Text selectable variant="secondary" className="px-4">
+        <Text selectable variant="secondary">
           <Text variant="label">Repair: </Text>
           {repair}
         </Text>

@@ -4,6 +4,7 @@ import { FakeExternalLinks } from "../../../test/fakes/fake-external-links"
 import { createPickedPhoto, FakePhotoPicker } from "../../../test/fakes/fake-photo-picker"
 import { buildFinding, buildPhoto, createInspectionServer } from "../../../test/inspection-server"
 import { renderApp } from "../../../test/render-app"
+import { pressButton } from "../../../test/user-actions"
 
 async function renderFinding({
   finding = buildFinding(),
@@ -25,10 +26,6 @@ async function renderFinding({
     photoPicker.nextFiles = files
   }
   return { ...context, app, finding, photoPicker, externalLinks, selectFiles }
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }))
 }
 
 describe("fields", () => {
@@ -107,6 +104,16 @@ describe("fields", () => {
     expect(await screen.findByDisplayValue("Ladder needed")).toBeOnTheScreen()
   })
 
+  test("keeps the typed text and offers Retry when the device cannot store it", async () => {
+    const { app, inspection } = await renderFinding()
+    jest.spyOn(app.services.keyValueStore, "write").mockRejectedValueOnce(new Error("disk full"))
+    fireEvent.changeText(screen.getByLabelText("Notes"), "Ladder needed")
+
+    await pressButton(/Not saved/)
+
+    await waitFor(() => expect(inspection.findings[0].notes).toBe("Ladder needed"))
+  })
+
   test("offers no field once the inspection is complete", async () => {
     await renderFinding({ isComplete: true })
 
@@ -168,6 +175,26 @@ describe("photos", () => {
     await app.restart()
 
     await waitFor(() => expect(inspection.photos).toHaveLength(1))
+  })
+
+  test("opens the viewer at the tapped photo", async () => {
+    const finding = buildFinding()
+    await renderFinding({ finding, photos: [buildPhoto(finding), buildPhoto(finding)] })
+
+    await pressButton("Photo 2 of 2, Chimney")
+
+    expect(await screen.findByText("Photo 2 of 2")).toBeOnTheScreen()
+  })
+
+  test("adds only the photos that fit under the inspection's limit", async () => {
+    const photos = Array.from({ length: 199 }, () => buildPhoto(buildFinding()))
+    const { selectFiles } = await renderFinding({ photos })
+    selectFiles(createPickedPhoto({ fileName: "a.jpg" }), createPickedPhoto({ fileName: "b.jpg" }))
+
+    await pressButton("From library")
+
+    expect(await screen.findByText(/Only 1 of these 2 photos/)).toBeOnTheScreen()
+    expect(screen.getByRole("button", { name: "Take photo" })).toBeDisabled()
   })
 
   test("removes an uploaded photo from the viewer after confirmation", async () => {

@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 import { buildFinding, createInspectionServer } from "../../../test/inspection-server"
 import { renderApp } from "../../../test/render-app"
 import { createProblem } from "../../../test/stub-server"
+import { pressButton } from "../../../test/user-actions"
 
 async function renderInspection(options) {
   const context = createInspectionServer(options)
@@ -12,10 +13,6 @@ async function renderInspection(options) {
   })
   await screen.findByText("418 Orchard Lane · Draft")
   return { ...context, app }
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole("button", { name }))
 }
 
 test("records a condition with its suggested severity and repair in three taps", async () => {
@@ -128,4 +125,20 @@ test("deletes a draft after confirmation", async () => {
   await pressButton("Delete")
 
   await waitFor(() => expect(server.listRequests("DELETE /api/inspections/:id")).toHaveLength(1))
+})
+
+test("lists a draft started offline in its property's history", async () => {
+  const { server, property } = createInspectionServer()
+  const app = await renderApp({ server, url: `/properties/${property.id}` })
+  await screen.findByRole("button", { name: "New inspection" })
+  await app.setOnline(false)
+  await pressButton("New inspection")
+  await pressButton("Chimney")
+  await pressButton("Chimney A")
+  await pressButton(/Broken crown/)
+  await screen.findByRole("button", { name: "Done" })
+
+  await app.restart()
+
+  expect(await screen.findByRole("button", { name: /Inspection draft.*1 high/ })).toBeOnTheScreen()
 })

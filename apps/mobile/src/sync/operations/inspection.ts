@@ -126,6 +126,8 @@ export const saveFinding = defineOperation<InspectionTarget & { finding: Finding
       params: { path: { id: inspectionId, findingId } },
       body,
     }),
+  // Every edit is stored at once; the delay lets a run of keystrokes merge into one request.
+  sendDelayMs: 500,
   merge: (_earlier, later) => later,
   listOverlays: ({ inspectionId, finding }) => [
     overlayDraft(inspectionId, ({ findings }) => ({
