@@ -210,11 +210,62 @@ CREATE TABLE "leads" (
 );
 --> statement-breakpoint
 ALTER TABLE "leads" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "address_points" (
+	"street_id" integer NOT NULL,
+	"house_number_value" integer NOT NULL,
+	"house_number" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	CONSTRAINT "address_points_pk" PRIMARY KEY("street_id","house_number_value","house_number")
+);
+--> statement-breakpoint
+ALTER TABLE "address_points" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "address_sources" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "address_sources_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"name" text NOT NULL,
+	"credit" text NOT NULL,
+	"imported_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "address_sources_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+ALTER TABLE "address_sources" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "company_streets" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"street" text NOT NULL,
+	"street_key" text NOT NULL,
+	"city" text NOT NULL,
+	"state" text NOT NULL,
+	"postal_code" text NOT NULL,
+	"search_terms" "tsvector" NOT NULL,
+	"locality_key" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	CONSTRAINT "company_streets_company_id_street_key_locality_key_pk" PRIMARY KEY("company_id","street_key","locality_key")
+);
+--> statement-breakpoint
+ALTER TABLE "company_streets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "imported_streets" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "imported_streets_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"source_id" integer NOT NULL,
+	"street" text NOT NULL,
+	"street_key" text NOT NULL,
+	"city" text NOT NULL,
+	"state" text NOT NULL,
+	"postal_code" text NOT NULL,
+	"search_terms" "tsvector" NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "imported_streets" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "properties" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"address" text NOT NULL,
 	"address_key" text NOT NULL,
+	"street_key" text DEFAULT '' NOT NULL,
+	"locality_key" text DEFAULT '' NOT NULL,
+	"house_number_value" integer DEFAULT 0 NOT NULL,
 	"postal_code" text,
 	"lat" double precision,
 	"lng" double precision,
@@ -271,6 +322,29 @@ CREATE TABLE "sync_counters" (
 );
 --> statement-breakpoint
 ALTER TABLE "sync_counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "tile_sources" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"west" double precision NOT NULL,
+	"south" double precision NOT NULL,
+	"east" double precision NOT NULL,
+	"north" double precision NOT NULL,
+	"max_zoom" integer NOT NULL,
+	"imported_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "tile_sources_name_unique" UNIQUE("name")
+);
+--> statement-breakpoint
+ALTER TABLE "tile_sources" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "tiles" (
+	"source_id" uuid NOT NULL,
+	"z" integer NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"gzipped_data" "bytea" NOT NULL,
+	CONSTRAINT "tiles_z_x_y_source_id_pk" PRIMARY KEY("z","x","y","source_id")
+);
+--> statement-breakpoint
+ALTER TABLE "tiles" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 ALTER TABLE "attachments" ADD CONSTRAINT "attachments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "deleted_attachments" ADD CONSTRAINT "deleted_attachments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -289,12 +363,16 @@ ALTER TABLE "activities" ADD CONSTRAINT "activities_lead_fk" FOREIGN KEY ("compa
 ALTER TABLE "leads" ADD CONSTRAINT "leads_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leads" ADD CONSTRAINT "leads_assigned_to_id_users_id_fk" FOREIGN KEY ("assigned_to_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "leads" ADD CONSTRAINT "leads_property_fk" FOREIGN KEY ("company_id","property_id") REFERENCES "public"."properties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "address_points" ADD CONSTRAINT "address_points_street_id_imported_streets_id_fk" FOREIGN KEY ("street_id") REFERENCES "public"."imported_streets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "company_streets" ADD CONSTRAINT "company_streets_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "imported_streets" ADD CONSTRAINT "imported_streets_source_id_address_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."address_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_property_fk" FOREIGN KEY ("company_id","property_id") REFERENCES "public"."properties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_aliases" ADD CONSTRAINT "record_aliases_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_changes" ADD CONSTRAINT "sync_changes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tiles" ADD CONSTRAINT "tiles_source_id_tile_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."tile_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachments_company_id_owner_id_index" ON "attachments" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -306,8 +384,15 @@ CREATE INDEX "inspections_company_id_property_id_index" ON "inspections" USING b
 CREATE INDEX "activities_company_id_lead_id_created_at_index" ON "activities" USING btree ("company_id","lead_id","created_at");--> statement-breakpoint
 CREATE INDEX "leads_company_id_created_at_id_index" ON "leads" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "leads_company_id_property_id_index" ON "leads" USING btree ("company_id","property_id");--> statement-breakpoint
+CREATE INDEX "imported_streets_by_source" ON "imported_streets" USING btree ("source_id");--> statement-breakpoint
+CREATE INDEX "imported_streets_by_key" ON "imported_streets" USING btree ("street_key");--> statement-breakpoint
+CREATE INDEX "imported_streets_by_term" ON "imported_streets" USING gin ("search_terms") WITH (fastupdate=false);--> statement-breakpoint
+CREATE INDEX "imported_streets_by_position" ON "imported_streets" USING gist (point(lng, lat));--> statement-breakpoint
+CREATE INDEX "properties_by_street" ON "properties" USING btree ("company_id","street_key","house_number_value");--> statement-breakpoint
+CREATE INDEX "properties_by_house_number" ON "properties" USING btree ("company_id","house_number_value");--> statement-breakpoint
 CREATE INDEX "reports_company_id_property_id_index" ON "reports" USING btree ("company_id","property_id");--> statement-breakpoint
 CREATE INDEX "sync_changes_company_id_version_index" ON "sync_changes" USING btree ("company_id","version");--> statement-breakpoint
+CREATE INDEX "tiles_by_source" ON "tiles" USING btree ("source_id");--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "attachments" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "deleted_attachments" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "users" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
@@ -319,8 +404,14 @@ CREATE POLICY "company_isolation" ON "inspections" AS PERMISSIVE FOR ALL TO "wyt
 CREATE POLICY "company_isolation" ON "invitations" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "activities" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "leads" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "shared_read" ON "address_points" AS PERMISSIVE FOR SELECT TO "wythe_tenant" USING (true);--> statement-breakpoint
+CREATE POLICY "shared_read" ON "address_sources" AS PERMISSIVE FOR SELECT TO "wythe_tenant" USING (true);--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "company_streets" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "shared_read" ON "imported_streets" AS PERMISSIVE FOR SELECT TO "wythe_tenant" USING (true);--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "properties" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "reports" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "record_aliases" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "sync_changes" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
-CREATE POLICY "company_isolation" ON "sync_counters" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));
+CREATE POLICY "company_isolation" ON "sync_counters" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "shared_read" ON "tile_sources" AS PERMISSIVE FOR SELECT TO "wythe_tenant" USING (true);--> statement-breakpoint
+CREATE POLICY "shared_read" ON "tiles" AS PERMISSIVE FOR SELECT TO "wythe_tenant" USING (true);

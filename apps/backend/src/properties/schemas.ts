@@ -21,7 +21,7 @@ export const propertySummarySchema = z
   })
   .meta({ id: "PropertySummary" })
 
-export const propertyChangesSchema = z
+const editableFieldsSchema = z
   .object({
     address: addressSchema,
     postalCode: z.string().trim().max(10).nullable(),
@@ -32,9 +32,21 @@ export const propertyChangesSchema = z
   })
   .partial()
 
-export const newPropertySchema = propertyChangesSchema
+function hasBothCoordinates({ lat, lng }: z.infer<typeof editableFieldsSchema>): boolean {
+  return typeof lat === typeof lng
+}
+
+const MISSING_COORDINATE_ISSUE = { path: ["lng"], message: "Send lat and lng together" }
+
+export const propertyChangesSchema = editableFieldsSchema.refine(
+  hasBothCoordinates,
+  MISSING_COORDINATE_ISSUE,
+)
+
+export const newPropertySchema = editableFieldsSchema
   .omit({ doNotKnock: true })
   .extend({ id: idSchema, address: addressSchema })
+  .refine(hasBothCoordinates, MISSING_COORDINATE_ISSUE)
 
 export type PropertySummary = z.infer<typeof propertySummarySchema>
 export type PropertyChanges = z.infer<typeof propertyChangesSchema>

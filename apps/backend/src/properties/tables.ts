@@ -3,6 +3,8 @@ import { VISIT_OUTCOMES } from "@wythe/domain/canvassing"
 import {
   boolean,
   doublePrecision,
+  index,
+  integer,
   pgTable,
   primaryKey,
   text,
@@ -13,8 +15,6 @@ import {
 import { createCompanyIdColumn } from "../companies/tables"
 import { createCompanyPolicy, currentTime, isoTimestamp } from "../db/columns"
 
-export const UNIQUE_ADDRESS_CONSTRAINT = "properties_unique_address"
-
 export const properties = pgTable(
   "properties",
   {
@@ -22,6 +22,10 @@ export const properties = pgTable(
     id: uuid().notNull(),
     address: text().notNull(),
     addressKey: text().notNull(),
+    streetKey: text().notNull().default(""),
+    localityKey: text().notNull().default(""),
+    /** 0 when the address has no house number, or one without leading digits. */
+    houseNumberValue: integer().notNull().default(0),
     postalCode: text(),
     lat: doublePrecision(),
     lng: doublePrecision(),
@@ -35,7 +39,9 @@ export const properties = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.companyId, table.id] }),
-    unique(UNIQUE_ADDRESS_CONSTRAINT).on(table.companyId, table.addressKey),
+    unique("properties_unique_address").on(table.companyId, table.addressKey),
+    index("properties_by_street").on(table.companyId, table.streetKey, table.houseNumberValue),
+    index("properties_by_house_number").on(table.companyId, table.houseNumberValue),
     createCompanyPolicy(),
   ],
 )
