@@ -1,4 +1,4 @@
-import { ROLES } from "@wythe/domain/accounts"
+import { existingPasswordSchema, newPasswordSchema, ROLES } from "@wythe/domain/accounts"
 import { z } from "zod"
 
 import { companySchema } from "../companies/schemas"
@@ -18,3 +18,17 @@ export const userSchema = z
 export const meSchema = z
   .object({ user: userSchema, company: companySchema.nullable() })
   .meta({ id: "Me" })
+
+export const passwordResetSchema = z.object({
+  token: z.string().max(200),
+  password: newPasswordSchema,
+})
+
+export const accountDeletionSchema = z.object({
+  password: existingPasswordSchema,
+  companyName: z
+    .string()
+    .max(200)
+    .optional()
+    .describe("Required of a company's last admin. The company and all its data are deleted too."),
+})

@@ -14,6 +14,13 @@ import {
 } from "./schemas"
 import { applyReceipt, findCurrentPurchase, getSubscription } from "./service"
 
+function createPageUrl(configuredUrl: string | undefined, companyId: string): string | null {
+  if (!configuredUrl) return null
+  const url = new URL(configuredUrl)
+  url.searchParams.set("companyId", companyId)
+  return url.href
+}
+
 export const billingRoutes = [
   defineRoute({
     method: "get",
@@ -29,10 +36,10 @@ export const billingRoutes = [
     summary: "List the plans and the operator's billing pages",
     roles: FIELD_ROLES,
     response: billingOptionsSchema,
-    handle: async (_context, { dependencies: { config } }) => ({
+    handle: async ({ companyId }, { dependencies: { config } }) => ({
       plans: config.BILLING_PLANS,
-      purchaseUrl: config.BILLING_PURCHASE_URL ?? null,
-      manageUrl: config.BILLING_MANAGE_URL ?? null,
+      purchaseUrl: createPageUrl(config.BILLING_PURCHASE_URL, companyId),
+      manageUrl: createPageUrl(config.BILLING_MANAGE_URL, companyId),
     }),
   }),
   defineRoute({

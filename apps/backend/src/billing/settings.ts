@@ -1,4 +1,4 @@
-import { createPublicKey } from "node:crypto"
+import { createPrivateKey, createPublicKey, type KeyObject } from "node:crypto"
 
 import { z } from "zod"
 
@@ -21,7 +21,7 @@ const DEFAULT_PLANS: Plan[] = [
 
 /** A string setting that `parse` converts. When `parse` throws, the setting is reported with `message`. */
 function createParsedSetting<Value>(parse: (text: string) => Value, message: string) {
-  return z.string().transform((text, context) => {
+  return z.string(message).transform((text, context) => {
     try {
       return parse(text)
     } catch {
@@ -35,9 +35,13 @@ export const plansSettingSchema = createParsedSetting<unknown>(JSON.parse, "must
   .pipe(z.array(planSchema).min(1))
   .default(DEFAULT_PLANS)
 
-const PUBLIC_KEY_MESSAGE = "must be an Ed25519 public key in PEM form; see docs/billing.md"
+function createKeySetting(parseKey: (pem: string) => KeyObject, kind: "public" | "private") {
+  const message = `must be an Ed25519 ${kind} key in PEM form; see docs/billing.md`
+  return createParsedSetting(parseKey, message).refine(
+    (key) => key.asymmetricKeyType === "ed25519",
+    message,
+  )
+}
 
-export const publicKeySettingSchema = createParsedSetting(
-  createPublicKey,
-  PUBLIC_KEY_MESSAGE,
-).refine((key) => key.asymmetricKeyType === "ed25519", PUBLIC_KEY_MESSAGE)
+export const publicKeySettingSchema = createKeySetting(createPublicKey, "public")
+export const privateKeySettingSchema = createKeySetting(createPrivateKey, "private")

@@ -1,4 +1,4 @@
-import { optionalEmailSchema, optionalPhoneSchema } from "@wythe/domain/leads"
+import { companyDetailsSchema } from "@wythe/domain/companies"
 import { z } from "zod"
 
 export const companySchema = z
@@ -18,20 +18,7 @@ export const companySchema = z
   })
   .meta({ id: "Company" })
 
-export const companyNameSchema = z
-  .string()
-  .trim()
-  .min(1, "Enter the company name")
-  .max(120, "Use at most 120 characters")
-
-export const companyChangesSchema = z
-  .object({
-    name: companyNameSchema,
-    phone: optionalPhoneSchema,
-    email: optionalEmailSchema,
-    address: z.string().trim().max(300, "Use at most 300 characters"),
-  })
-  .partial()
+export const companyChangesSchema = companyDetailsSchema.partial()
 
 export type Company = z.infer<typeof companySchema>
 export type CompanyChanges = z.infer<typeof companyChangesSchema>

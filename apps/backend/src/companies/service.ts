@@ -34,7 +34,8 @@ export async function updateCompany(
   changes: CompanyChanges,
 ): Promise<Company> {
   if (Object.keys(changes).length > 0) {
-    await context.transaction.update(companies).set(changes)
+    const values = Object.entries(changes).map(([field, value]) => [field, value || null])
+    await context.transaction.update(companies).set(Object.fromEntries(values))
     context.markChanged("company", context.companyId)
   }
   return getCompany(context)

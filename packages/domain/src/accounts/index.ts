@@ -9,6 +9,15 @@ export const ROLE_LABELS: Record<Role, string> = {
   reviewer: "Reviewer",
 }
 
+export const ROLE_DESCRIPTIONS: Record<Role, string> = {
+  admin: "Does all field work, and manages the team, settings and plan",
+  field: "Works on leads, inspections, QA and scans",
+  reviewer: "Reads and approves assigned QA records only",
+}
+
+/** The app's URL scheme, as in app.json. A web workspace path after it opens the same screen. */
+export const APP_URL_PREFIX = "wythe://"
+
 export const MIN_PASSWORD_LENGTH = 10
 export const MAX_PASSWORD_LENGTH = 128
 
@@ -36,3 +45,13 @@ export const existingPasswordSchema = z
   .max(MAX_PASSWORD_LENGTH, `Use at most ${MAX_PASSWORD_LENGTH} characters`)
 
 export const signInSchema = z.object({ email: emailSchema, password: existingPasswordSchema })
+
+export const resetRequestSchema = z.object({ email: emailSchema })
+
+export const passwordChangeSchema = z.object({
+  currentPassword: existingPasswordSchema,
+  newPassword: newPasswordSchema,
+})
+
+export const inviteeSchema = z.object({ email: emailSchema, role: z.enum(ROLES) })
+export type Invitee = z.infer<typeof inviteeSchema>

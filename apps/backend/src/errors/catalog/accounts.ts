@@ -15,6 +15,7 @@ export const accountErrors = {
   },
   // Not 401, which would sign the user out.
   wrong_password: { status: 422, message: "That is not your current password." },
+  company_name_mismatch: { status: 422, message: "Type the company's name to delete it." },
   reset_link_invalid: {
     status: 404,
     message: "This reset link has expired or was already used. Ask for a new one.",
