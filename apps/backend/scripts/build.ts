@@ -11,7 +11,11 @@ const registryPackages = Object.entries(packageManifest.dependencies)
 
 await rm("dist", { recursive: true, force: true })
 await build({
-  entryPoints: { main: "src/main.ts", cli: "src/cli/main.ts" },
+  entryPoints: {
+    main: "src/main.ts",
+    cli: "src/cli/main.ts",
+    "worker-entry": "src/scan-analysis/worker.ts",
+  },
   outdir: "dist",
   bundle: true,
   splitting: true,
