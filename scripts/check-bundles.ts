@@ -47,6 +47,7 @@ const exportOptions = [
   "--no-bytecode",
   `--output-dir=${exportDirectory}`,
 ]
+runNpm(["run", "build:overview-tiles"], "apps/backend")
 runNpm(["exec", "--", "expo", "export", ...exportOptions], "apps/mobile")
 runNpm(["run", "build"], "apps/backend")
 

@@ -1,11 +1,13 @@
 import { randomInt, randomUUID } from "node:crypto"
 
-import { createAddressKey } from "@wythe/domain/addresses"
+import { parseAddress } from "@wythe/domain/addresses"
 import { LEAD_SOURCES } from "@wythe/domain/leads"
 import { subMinutes } from "date-fns"
 import { sql } from "drizzle-orm"
 
 import { activities, leads } from "../../src/leads/tables"
+import { addCompanyStreet } from "../../src/places/company-streets"
+import { deriveAddressColumns } from "../../src/properties/address-columns"
 import { properties } from "../../src/properties/tables"
 import { DAY, runInPast, type SeedContext } from "./seed-context"
 
@@ -60,9 +62,7 @@ function createPropertyRow(index: number): typeof properties.$inferInsert {
   const address = `${100 + doorIndex} ${street}, ${locality}`
   return {
     id: randomUUID(),
-    address,
-    addressKey: createAddressKey(address),
-    postalCode: locality.slice(-5),
+    ...deriveAddressColumns(address, parseAddress(address)),
     lat: 39.88 + (streetIndex % 60) * 0.0015 + (doorIndex % 2) * 0.0003,
     lng: -75.44 + Math.floor(streetIndex / 60) * 0.014 + doorIndex * 0.00012,
     locationPrecision: "address",
@@ -101,8 +101,12 @@ export async function seedBulkRecords(seed: SeedContext, scale: number): Promise
       body: "Asked for a visit next week.",
       createdAt: lead.createdAt,
     }))
-    await runInPast(seed, "field", 0, async ({ transaction, markChanged }) => {
+    await runInPast(seed, "field", 0, async (context) => {
+      const { transaction, markChanged } = context
       await transaction.insert(properties).values(propertyRows)
+      const firstDoors = propertyRows.filter((_row, index) => index % DOORS_PER_STREET === 0)
+      for (const { address, lat = null, lng = null } of firstDoors)
+        await addCompanyStreet(context, parseAddress(address), { lat, lng })
       await transaction.insert(leads).values(leadRows)
       await transaction.insert(activities).values(noteRows)
       for (const { id } of leadRows) markChanged("lead", id)

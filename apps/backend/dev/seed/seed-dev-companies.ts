@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm"
 
 import { users } from "../../src/auth/tables"
 import type { Dependencies } from "../../src/dependencies"
+import { importSampleAddresses, seedPropertiesAtSampleAddresses } from "./addresses"
 import { seedCompany } from "./seed-company"
 
 export const DEV_LOGINS = [
@@ -15,7 +16,12 @@ export const DEV_LOGINS = [
 export async function seedDevCompanies(dependencies: Dependencies): Promise<void> {
   if ((await dependencies.database.$count(users, eq(users.email, "admin@keystone.example"))) > 0)
     return
-  await seedCompany(dependencies, { seed: "sample", emailDomain: "keystone.example" })
+  await importSampleAddresses(dependencies.database)
+  const company = await seedCompany(dependencies, {
+    seed: "sample",
+    emailDomain: "keystone.example",
+  })
+  await seedPropertiesAtSampleAddresses({ dependencies, ...company })
   await seedCompany(dependencies, {
     seed: "empty",
     emailDomain: "empty.example",
