@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native"
 
 import { buildFinding, createInspectionServer } from "../../../test/inspection-server"
 import { renderApp } from "../../../test/render-app"
@@ -140,5 +140,6 @@ test("lists a draft started offline in its property's history", async () => {
 
   await app.restart()
 
-  expect(await screen.findByRole("button", { name: /Inspection draft.*1 high/ })).toBeOnTheScreen()
+  const entry = await screen.findByRole("button", { name: "Inspection draft" })
+  expect(await within(entry).findByText("1 high")).toBeOnTheScreen()
 })
