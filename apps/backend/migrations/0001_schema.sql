@@ -281,6 +281,121 @@ CREATE TABLE "properties" (
 );
 --> statement-breakpoint
 ALTER TABLE "properties" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "qa_approvals" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"signer_name" text NOT NULL,
+	"signature" text NOT NULL,
+	"revision" integer NOT NULL,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "qa_approvals_pk" PRIMARY KEY("company_id","record_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "qa_approvals" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "qa_discrepancies" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"item_code" text NOT NULL,
+	"description" text NOT NULL,
+	"location" text NOT NULL,
+	"corrective_action" text NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "qa_discrepancies_pk" PRIMARY KEY("company_id","record_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "qa_discrepancies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "qa_edits" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"item_code" text NOT NULL,
+	"change" jsonb NOT NULL,
+	"replaced_edit_id" text,
+	"revision" integer NOT NULL,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "qa_edits_pk" PRIMARY KEY("company_id","record_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "qa_edits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "qa_events" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"body" text NOT NULL,
+	"revision" integer NOT NULL,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "qa_events_pk" PRIMARY KEY("company_id","record_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "qa_events" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "qa_records" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"project_name" text NOT NULL,
+	"job_type" text,
+	"template_version" integer NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"answered_count" integer NOT NULL,
+	"item_count" integer NOT NULL,
+	"unresolved_count" integer NOT NULL,
+	"report_id" uuid,
+	"closed_at" timestamp(3) with time zone,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "qa_records_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "qa_records" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "qa_resolutions" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"discrepancy_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"resolved" boolean NOT NULL,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "qa_resolutions_pk" PRIMARY KEY("company_id","record_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "qa_resolutions" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "qa_reviewers" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"user_id" text NOT NULL,
+	CONSTRAINT "qa_reviewers_pk" PRIMARY KEY("company_id","record_id","user_id")
+);
+--> statement-breakpoint
+ALTER TABLE "qa_reviewers" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "qa_snapshots" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"record_id" uuid NOT NULL,
+	"report_id" uuid NOT NULL,
+	"record" jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "qa_snapshots_pk" PRIMARY KEY("company_id","record_id","report_id")
+);
+--> statement-breakpoint
+ALTER TABLE "qa_snapshots" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "reports" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -367,6 +482,24 @@ ALTER TABLE "address_points" ADD CONSTRAINT "address_points_street_id_imported_s
 ALTER TABLE "company_streets" ADD CONSTRAINT "company_streets_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "imported_streets" ADD CONSTRAINT "imported_streets_source_id_address_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."address_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "properties" ADD CONSTRAINT "properties_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_approvals" ADD CONSTRAINT "qa_approvals_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_approvals" ADD CONSTRAINT "qa_approvals_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_discrepancies" ADD CONSTRAINT "qa_discrepancies_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_discrepancies" ADD CONSTRAINT "qa_discrepancies_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_edits" ADD CONSTRAINT "qa_edits_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_edits" ADD CONSTRAINT "qa_edits_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_events" ADD CONSTRAINT "qa_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_events" ADD CONSTRAINT "qa_events_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_records" ADD CONSTRAINT "qa_records_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_records" ADD CONSTRAINT "qa_records_property_fk" FOREIGN KEY ("company_id","property_id") REFERENCES "public"."properties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_resolutions" ADD CONSTRAINT "qa_resolutions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_resolutions" ADD CONSTRAINT "qa_resolutions_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_resolutions" ADD CONSTRAINT "qa_resolutions_discrepancy_fk" FOREIGN KEY ("company_id","record_id","discrepancy_id") REFERENCES "public"."qa_discrepancies"("company_id","record_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_reviewers" ADD CONSTRAINT "qa_reviewers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_reviewers" ADD CONSTRAINT "qa_reviewers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_reviewers" ADD CONSTRAINT "qa_reviewers_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_snapshots" ADD CONSTRAINT "qa_snapshots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "qa_snapshots" ADD CONSTRAINT "qa_snapshots_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_property_fk" FOREIGN KEY ("company_id","property_id") REFERENCES "public"."properties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_aliases" ADD CONSTRAINT "record_aliases_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -390,6 +523,7 @@ CREATE INDEX "imported_streets_by_term" ON "imported_streets" USING gin ("search
 CREATE INDEX "imported_streets_by_position" ON "imported_streets" USING gist (point(lng, lat));--> statement-breakpoint
 CREATE INDEX "properties_by_street" ON "properties" USING btree ("company_id","street_key","house_number_value");--> statement-breakpoint
 CREATE INDEX "properties_by_house_number" ON "properties" USING btree ("company_id","house_number_value");--> statement-breakpoint
+CREATE INDEX "qa_records_company_id_property_id_index" ON "qa_records" USING btree ("company_id","property_id");--> statement-breakpoint
 CREATE INDEX "reports_company_id_property_id_index" ON "reports" USING btree ("company_id","property_id");--> statement-breakpoint
 CREATE INDEX "sync_changes_company_id_version_index" ON "sync_changes" USING btree ("company_id","version");--> statement-breakpoint
 CREATE INDEX "tiles_by_source" ON "tiles" USING btree ("source_id");--> statement-breakpoint
@@ -409,6 +543,14 @@ CREATE POLICY "shared_read" ON "address_sources" AS PERMISSIVE FOR SELECT TO "wy
 CREATE POLICY "company_isolation" ON "company_streets" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "shared_read" ON "imported_streets" AS PERMISSIVE FOR SELECT TO "wythe_tenant" USING (true);--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "properties" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "qa_approvals" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "qa_discrepancies" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "qa_edits" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "qa_events" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "qa_records" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "qa_resolutions" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "qa_reviewers" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "qa_snapshots" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "reports" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "record_aliases" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "sync_changes" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint

@@ -60,11 +60,14 @@ export async function readLetterhead(
 async function buildReportPdf(dependencies: Dependencies, report: ReportRow): Promise<string> {
   const { database, storage } = dependencies
   const { companyId, id, content, sourceType } = report
-  const pdf = await reportPdfRenderers[sourceType]({
-    report,
-    ...(await readLetterhead(dependencies, companyId)),
-    photoJpegs: await readPrintJpegs(dependencies, companyId, listReportPhotoIds(content)),
-  })
+  const pdf = await reportPdfRenderers[sourceType](
+    {
+      report,
+      ...(await readLetterhead(dependencies, companyId)),
+      photoJpegs: await readPrintJpegs(dependencies, companyId, listReportPhotoIds(content)),
+    },
+    (work) => runInCompany(database, companyId, work),
+  )
 
   const newKey = createStorageKey(companyId, "reports")
   await writeStoredFiles(storage, { [newKey]: pdf })

@@ -1,3 +1,4 @@
+import type { Role } from "../accounts"
 import {
   QA_APPROVAL_KINDS,
   type QaApproval,
@@ -7,6 +8,8 @@ import {
 } from "./record"
 import { describeFieldChange, mergeEdits } from "./responses"
 import { getQaTemplate } from "./template"
+
+export const QA_APPROVER_ROLES: readonly Role[] = ["admin", "reviewer"]
 
 export const CHANGED_SINCE_APPROVAL_LABEL = "Changed since approval"
 

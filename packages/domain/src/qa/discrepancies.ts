@@ -73,3 +73,11 @@ export function draftDiscrepancyDescription(
       : item.hint
   return [`Not met: ${item.text}.`, requirement, response?.note].filter(Boolean).join("\n")
 }
+
+/** `entryId` is the id of an Exhibit A or Exhibit B entry. */
+export function listPhotoIds(
+  record: { photos: readonly { id: string; groupId: string | null }[] },
+  entryId: string,
+): string[] {
+  return record.photos.filter((photo) => photo.groupId === entryId).map((photo) => photo.id)
+}

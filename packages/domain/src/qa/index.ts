@@ -1,6 +1,7 @@
 export * from "./approvals"
 export * from "./close-blockers"
 export * from "./discrepancies"
+export * from "./history"
 export * from "./inputs"
 export * from "./job-types"
 export * from "./measure"

@@ -13,8 +13,8 @@ export const QA_APPROVAL_LABELS: Record<QaApprovalKind, string> = {
   owner: "Owner approval",
 }
 
-/** A "content" event changes what an approval covers. A "status" event does not. */
-export const QA_EVENT_KINDS = ["content", "status"] as const
+/** Only a "content" event changes what an approval covers. */
+export const QA_EVENT_KINDS = ["content", "status", "reopened"] as const
 
 /** `createdAt` is an ISO 8601 time in UTC on the server's clock, so it sorts as a string. */
 export type Authored = {

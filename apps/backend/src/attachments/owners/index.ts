@@ -1,5 +1,6 @@
 import type { AttachmentOwnerType } from "@wythe/domain/attachments"
 
+import { qaRecordOwner } from "../../qa/attachment-owner"
 import { inspectionOwner } from "./inspection"
 import { leadOwner } from "./lead"
 import { propertyOwner } from "./property"
@@ -9,4 +10,5 @@ export const attachmentOwners: Record<AttachmentOwnerType, AttachmentOwner> = {
   lead: leadOwner,
   property: propertyOwner,
   inspection: inspectionOwner,
+  qaRecord: qaRecordOwner,
 }

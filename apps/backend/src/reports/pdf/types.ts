@@ -1,3 +1,4 @@
+import type { CompanyContext } from "../../db/company-context"
 import type { Letterhead } from "../../pdf/letterhead"
 import type { Report } from "../schemas"
 
@@ -10,4 +11,8 @@ export type ReportPdfInput = {
   photoJpegs: ReadonlyMap<string, Uint8Array>
 }
 
-export type ReportPdfRenderer = (input: ReportPdfInput) => Promise<Uint8Array>
+/** `runRead` opens a transaction in the report's company, for content that `report` does not hold. */
+export type ReportPdfRenderer = (
+  input: ReportPdfInput,
+  runRead: <Result>(work: (context: CompanyContext) => Promise<Result>) => Promise<Result>,
+) => Promise<Uint8Array>
