@@ -125,3 +125,21 @@ test("the Leads list and a lead have no accessibility violations", async ({
   await expect(page.getByText(/Lead created/)).toBeVisible()
   await expectAccessible(page)
 })
+
+test("a list that another screen covers keeps rendering only a window of its rows", async ({
+  page,
+  api,
+  openApp,
+}) => {
+  const leadCount = 60
+  for (let index = 0; index < leadCount; index++) await createLead(api, `Neighbor ${index}`)
+  await openApp("/leads")
+
+  await page
+    .getByRole("button", { name: /Neighbor/ })
+    .first()
+    .click()
+  await expect(page.getByText(/Lead created/)).toBeVisible()
+
+  expect(await page.getByText(/^Neighbor/).count()).toBeLessThan(leadCount / 2)
+})

@@ -8,7 +8,7 @@ import {
 import { createContext, type ReactElement, type ReactNode } from "react"
 import { View } from "react-native"
 
-import { useBreakpoints } from "../components/ui"
+import { cn, useBreakpoints } from "../components/ui"
 import { findActiveTab } from "./active-tab"
 import { CoveredEdges } from "./covered-edges"
 import { OpenRouteContext } from "./hooks"
@@ -37,7 +37,13 @@ export function SplitView({ tabs, state, descriptors, children }: SplitViewProps
   return (
     <View className="flex-1 flex-row">
       {hasList && (
-        <View className={isListVisible ? "w-[370px] border-r border-border" : "hidden"}>
+        <View
+          aria-hidden={!isListVisible}
+          className={cn(
+            "w-[370px] border-r border-border",
+            !isListVisible && "absolute h-full opacity-0 web:invisible",
+          )}
+        >
           {/* The list navigates as the Tabs route does on a phone. */}
           <NavigationRouteContext value={tabsRoute}>
             <NavigationContext value={descriptors[tabsRoute.key]?.navigation}>

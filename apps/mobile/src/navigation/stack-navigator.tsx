@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement } from "react"
 
 import { listPermittedScreens, listPermittedTabs, type Viewer } from "./route-table"
+import { SCENE_PRESENTATION, SceneVisibility } from "./scene-visibility"
 import { SplitView } from "./split-view"
 import { StackScene } from "./stack-scene"
 import { TabNavigator } from "./tab-navigator"
@@ -32,7 +33,7 @@ export function StackNavigator({ viewer }: { viewer: Viewer }): ReactElement {
   const tabs = listPermittedTabs(viewer)
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, presentation: SCENE_PRESENTATION }}
       layout={({ state, descriptors, children }) => (
         <SplitView tabs={tabs} state={state} descriptors={descriptors}>
           {children}
@@ -43,7 +44,13 @@ export function StackNavigator({ viewer }: { viewer: Viewer }): ReactElement {
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
     >
       {tabs.length > 0 && (
-        <Stack.Screen name="Tabs">{() => <TabNavigator tabs={tabs} />}</Stack.Screen>
+        <Stack.Screen name="Tabs">
+          {() => (
+            <SceneVisibility>
+              <TabNavigator tabs={tabs} />
+            </SceneVisibility>
+          )}
+        </Stack.Screen>
       )}
       {listPermittedScreens(viewer).map((screen) => (
         <Stack.Screen
@@ -55,7 +62,7 @@ export function StackNavigator({ viewer }: { viewer: Viewer }): ReactElement {
           options={{ title: screen.title }}
           layout={({ route, children }) => (
             <StackScene screen={screen} route={route}>
-              {children}
+              <SceneVisibility>{children}</SceneVisibility>
             </StackScene>
           )}
         />

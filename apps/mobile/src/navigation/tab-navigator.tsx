@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 
 import { EmptyState, Screen, ScreenBannerContext, useBreakpoints } from "../components/ui"
 import { CoveredEdges } from "./covered-edges"
+import { SceneVisibility } from "./scene-visibility"
 import { ScreenBoundary } from "./screen-boundary"
 import { TabBar } from "./tab-bar"
 import type { TabDefinition } from "./types"
@@ -18,7 +19,11 @@ export function TabNavigator({ tabs }: { tabs: readonly TabDefinition[] }): Reac
     >
       {tabs.map((tab) => (
         <Tab.Screen key={tab.name} name={tab.name}>
-          {() => <TabScene tab={tab} />}
+          {() => (
+            <SceneVisibility>
+              <TabScene tab={tab} />
+            </SceneVisibility>
+          )}
         </Tab.Screen>
       ))}
     </Tab.Navigator>
