@@ -131,3 +131,18 @@ test.each([
 ])("corrects the edit time of %s", (_name, editedAt, sentAt, expected) => {
   expect(correctEditTime(editedAt, sentAt, Date.parse("2027-01-11T12:00:00Z"))).toBe(expected)
 })
+
+test("keeps a key usable when the body of its first request could not be read", async () => {
+  const client = await createAuthenticatedClient("field")
+  const lead = await createLead(client)
+  const headers = createReplayHeaders()
+  await client.patch(
+    `/leads/${lead.id}`,
+    { qualified: true },
+    { ...headers, "content-type": "text/plain" },
+  )
+
+  const response = await client.patch(`/leads/${lead.id}`, { qualified: true }, headers)
+
+  expect(response.body.qualified).toBe(true)
+})

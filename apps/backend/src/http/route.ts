@@ -76,6 +76,12 @@ export async function readRouteInput<
 
   const parseBody = contract.form?.createParser(dependencies) ?? parseJsonBody
   await promisify(parseBody)(request, response)
+  // A parser skips a body of another media type, and one whose client has already disconnected.
+  // Reading either as an empty object would use up the request's Idempotency-Key on no change.
+  if (contract.body && request.body === undefined && request.get("content-length") !== "0") {
+    const mediaType = contract.form?.mediaType ?? "application/json"
+    throw new ApiError("malformed_request", `The request needs a body of type ${mediaType}.`)
+  }
   const rawBody = contract.form ? cleanFields(request.body ?? {}) : (request.body ?? {})
   const body = parseInput(contract.body ?? emptySchema, rawBody)
 
