@@ -1,6 +1,9 @@
 import "./global.css"
 import { registerApp } from "../src/register-app"
 import { createDeviceServices } from "../src/services/device-services"
+import { FakeBillingService } from "./fake-billing-service"
 import { getDevServerUrl } from "./server-url"
 
-registerApp(createDeviceServices(getDevServerUrl()))
+const services = createDeviceServices(getDevServerUrl())
+
+registerApp({ ...services, createBillingService: (api) => new FakeBillingService(api, services) })

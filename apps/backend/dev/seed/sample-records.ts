@@ -1,13 +1,17 @@
 import { seedInspections } from "./inspections"
+import { seedInvitations } from "./invitations"
 import { seedLeads } from "./leads"
 import { seedProperties } from "./properties"
+import { seedQaRecords } from "./qa"
 import type { SeedContext } from "./seed-context"
 import { grantPlan } from "./subscription"
 
 /** The records of a believable company. Each feature adds its own here. */
 export async function seedSampleRecords(seed: SeedContext): Promise<void> {
   await grantPlan(seed.dependencies, seed.companyId)
+  await seedInvitations(seed)
   const propertyIds = await seedProperties(seed)
   await seedLeads(seed, propertyIds)
   await seedInspections(seed, propertyIds)
+  await seedQaRecords(seed, propertyIds)
 }

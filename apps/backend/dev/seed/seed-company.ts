@@ -1,5 +1,6 @@
 import { createCompany, updateCompany } from "../../src/companies/service"
 import type { Dependencies } from "../../src/dependencies"
+import { seedBulkQaRecords } from "./bulk-qa"
 import { seedBulkRecords } from "./bulk-records"
 import { createLogin } from "./logins"
 import { seedSampleRecords } from "./sample-records"
@@ -32,7 +33,11 @@ export async function seedCompany(
 
   const seedContext = { dependencies, companyId, logins }
   await runInPast(seedContext, "admin", 0, (context) => updateCompany(context, COMPANY_DETAILS))
-  if (seed !== "sample") await seedBulkRecords(seedContext, seed === "large" ? 10 : 1)
+  if (seed !== "sample") {
+    const scale = seed === "large" ? 10 : 1
+    await seedBulkRecords(seedContext, scale)
+    await seedBulkQaRecords(seedContext, scale)
+  }
   await seedSampleRecords(seedContext)
   return { companyId, logins }
 }

@@ -1,4 +1,5 @@
 import { attachmentJobs } from "../attachments/jobs"
+import { deleteCompanyFilesJob } from "../companies/jobs"
 import { handoffJobs } from "../handoff/jobs"
 import { reportJobs } from "../reports/jobs"
 import { scanJobs } from "../scans/jobs"
@@ -8,6 +9,7 @@ import { deleteExpiredRowsJob } from "./delete-expired-rows"
 
 export const allJobs: Job[] = [
   deleteExpiredRowsJob,
+  deleteCompanyFilesJob,
   ...attachmentJobs,
   ...reportJobs,
   ...scanJobs,

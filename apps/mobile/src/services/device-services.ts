@@ -1,4 +1,6 @@
+import { createOperatorBillingService } from "../billing/operator-billing-service"
 import { appStateMonitor } from "./app-state"
+import { browserService } from "./browser"
 import { createCacheStore } from "./cache-store"
 import { clipboardService } from "./clipboard"
 import { documentPicker } from "./document-picker"
@@ -27,6 +29,8 @@ export function createDeviceServices(serverUrl: string): Services {
     network: networkMonitor,
     appState: appStateMonitor,
     createIdempotencyKey,
+    browser: browserService,
+    createBillingService: createOperatorBillingService,
     clipboard: clipboardService,
     documentPicker,
     externalLinks,

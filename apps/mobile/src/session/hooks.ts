@@ -24,7 +24,7 @@ export function useSessionState(): ReadySessionState {
 
 export function useSessionActions(): Pick<
   Session,
-  "publicApi" | "signIn" | "signOut" | "refreshProfile"
+  "publicApi" | "signIn" | "signOut" | "deleteAccount" | "refreshProfile"
 > {
   return useSessionContext().session
 }

@@ -31,6 +31,8 @@ export type Session = {
   signIn: (token: string) => Promise<void>
   refreshProfile: () => Promise<void>
   signOut: (options?: { discardsUnsent: boolean }) => Promise<void>
+  /** Deletes the account on the server, and then everything of it on this device. */
+  deleteAccount: (confirmation: { password: string; companyName?: string }) => Promise<void>
   stop: () => void
 }
 
@@ -176,6 +178,14 @@ export function createSession(
     },
 
     signOut: (options) => runTransition(() => endSession(options?.discardsUnsent ?? false)),
+
+    // As a transition, it finishes before the 401 that the deletion causes is handled.
+    deleteAccount: (body) =>
+      runTransition(async () => {
+        if (!credentials) return
+        await createTokenClient(credentials.token).POST("/api/auth/delete-account", { body })
+        await endSession(true)
+      }),
 
     stop() {
       void runTransition(async () => {

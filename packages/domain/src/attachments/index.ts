@@ -1,4 +1,10 @@
-export const ATTACHMENT_OWNER_TYPES = ["lead", "property", "inspection", "qaRecord"] as const
+export const ATTACHMENT_OWNER_TYPES = [
+  "lead",
+  "property",
+  "inspection",
+  "qaRecord",
+  "company",
+] as const
 export type AttachmentOwnerType = (typeof ATTACHMENT_OWNER_TYPES)[number]
 
 export const ATTACHMENT_KINDS = ["photo", "document", "audio"] as const

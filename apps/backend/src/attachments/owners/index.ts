@@ -1,5 +1,6 @@
 import type { AttachmentOwnerType } from "@wythe/domain/attachments"
 
+import { companyLogoOwner } from "../../companies/logo-owner"
 import { qaRecordOwner } from "../../qa/attachment-owner"
 import { inspectionOwner } from "./inspection"
 import { leadOwner } from "./lead"
@@ -11,4 +12,5 @@ export const attachmentOwners: Record<AttachmentOwnerType, AttachmentOwner> = {
   property: propertyOwner,
   inspection: inspectionOwner,
   qaRecord: qaRecordOwner,
+  company: companyLogoOwner,
 }
