@@ -42,6 +42,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
   async function launch(url: string | undefined) {
     jest.spyOn(Linking, "getInitialURL").mockResolvedValue(url ? `wythe:/${url}` : null)
     render(<App services={services} />)
+    // The sync engine updates screens on its own schedule, which act() cannot wrap.
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false })
     await waitFor(() => expect(screen.queryAllByText(/./).length).toBeGreaterThan(0))
   }
 

@@ -10,6 +10,8 @@ export type CredentialStore = {
   /** These two do nothing if a later sign-in, perhaps in another tab, has replaced `token`. */
   updateProfile: (credentials: Credentials) => Promise<void>
   remove: (token: string) => Promise<void>
+  /** Reports a change made by another browser tab. */
+  subscribe: (listener: () => void) => () => void
 }
 
 /** Stores the token with the profile that it belongs to, so that the app opens offline. */
@@ -24,6 +26,10 @@ export function createCredentialStore({
     keyValueStore.write([[profileKey, JSON.stringify(me)]])
 
   return {
+    subscribe: (listener) =>
+      keyValueStore.subscribe((keys) => {
+        if (keys.includes(profileKey)) listener()
+      }),
     read: () =>
       locks.runExclusive(profileKey, async () => {
         const [token, profile] = await Promise.all([

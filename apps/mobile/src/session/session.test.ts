@@ -151,3 +151,13 @@ test("a company invalidation refreshes the profile", async () => {
 
   expect(client.session.state.get()).toMatchObject({ company: { name: "Keystone & Sons" } })
 })
+
+test("signing out in one tab signs out the other", async () => {
+  const firstTab = await startClient({ isOnline: false })
+  const secondTab = await firstTab.openSecondTab()
+
+  await firstTab.session.signOut()
+  await waitUntil(() => secondTab.status !== "signedIn")
+
+  expect(secondTab.status).toBe("signedOut")
+})

@@ -46,6 +46,7 @@ export function createSession(
   const queryClient = createQueryClient()
   let credentials: Credentials | null = null
   let engine: SyncEngine | null = null
+  let unsubscribeFromTabs = (): void => {}
   let lastTransition: Promise<unknown> = Promise.resolve()
 
   /** Runs changes of session one at a time, so that two engines never run together. */
@@ -70,6 +71,12 @@ export function createSession(
   function stopEngine(): void {
     engine?.stop()
     engine = null
+  }
+
+  function closeSession(expiredEmail?: string): void {
+    stopEngine()
+    credentials = null
+    state.set({ status: "signedOut", expiredEmail })
   }
 
   function handleProblem(token: string, error: unknown): void {
@@ -105,10 +112,7 @@ export function createSession(
   function expireToken(token: string): Promise<void> {
     return runTransition(async () => {
       if (token !== credentials?.token) return
-      const expiredEmail = credentials.me.user.email
-      stopEngine()
-      credentials = null
-      state.set({ status: "signedOut", expiredEmail })
+      closeSession(credentials.me.user.email)
       await credentialStore.remove(token)
     })
   }
@@ -138,9 +142,7 @@ export function createSession(
     const { token } = credentials
     const namespace = engine?.namespace
     await credentialStore.remove(token)
-    stopEngine()
-    credentials = null
-    state.set({ status: "signedOut" })
+    closeSession()
     // Signing out must work offline. A token that is not revoked here expires unused.
     createTokenClient(token).POST("/api/auth/sign-out").catch(logError)
     if (namespace) await removeCachedData(services, namespace)
@@ -157,16 +159,28 @@ export function createSession(
     if (storedMe) refreshProfile().catch(logError)
   }
 
+  /** Follows a sign-in or sign-out in another browser tab. */
+  async function followStoredToken(): Promise<void> {
+    const { token } = await credentialStore.read()
+    if (token === (credentials?.token ?? null)) return
+    closeSession()
+    await restoreCredentials()
+  }
+
   return {
     state,
     publicApi: createApiClient({ serverUrl }),
     queryClient,
     refreshProfile,
 
-    restore: () =>
-      runTransition(restoreCredentials).catch((error: unknown) =>
+    async restore() {
+      unsubscribeFromTabs = credentialStore.subscribe(
+        () => void runTransition(followStoredToken).catch(logError),
+      )
+      await runTransition(restoreCredentials).catch((error: unknown) =>
         state.set({ status: "failed", error }),
-      ),
+      )
+    },
 
     async signIn(token) {
       const me = await fetchProfile(token)
@@ -188,6 +202,7 @@ export function createSession(
       }),
 
     stop() {
+      unsubscribeFromTabs()
       void runTransition(async () => {
         stopEngine()
         credentials = null

@@ -19,7 +19,7 @@ export class InMemoryTokenStore implements TokenStore {
 
 export class InMemoryKeyValueStore implements KeyValueStore {
   isFull = false
-  listener: ((keys: string[]) => void) | undefined
+  readonly listeners = new Set<(keys: string[]) => void>()
 
   constructor(
     readonly values = new Map<string, string>(),
@@ -54,12 +54,14 @@ export class InMemoryKeyValueStore implements KeyValueStore {
     [...this.values.keys()].filter((key) => key.startsWith(prefix))
 
   subscribe: KeyValueStore["subscribe"] = (listener) => {
-    this.listener = listener
-    return () => (this.listener = undefined)
+    this.listeners.add(listener)
+    return () => this.listeners.delete(listener)
   }
 
   private notifyOtherTabs(keys: string[]) {
-    for (const tab of this.tabs) if (tab !== this) tab.listener?.(keys)
+    for (const tab of this.tabs.filter((other) => other !== this)) {
+      for (const listener of tab.listeners) listener(keys)
+    }
   }
 }
 

@@ -1,0 +1,85 @@
+import { screen, waitFor } from "@testing-library/react-native"
+
+import { createProblem } from "../../../test/stub-server"
+import { NOTE_ROUTE } from "../../../test/sync/lead-server"
+import { NOTE_BODY, pressButton, renderAppWithQueuedNote } from "../../../test/sync/queued-note"
+
+async function openSheetWithRejectedNote() {
+  const app = await renderAppWithQueuedNote()
+  app.server.handle(NOTE_ROUTE, () =>
+    createProblem(403, "forbidden", "Only field users add notes."),
+  )
+  await app.setOnline(true)
+  await pressButton(/^.?1 change needs attention/)
+  await screen.findByText("Note · Priya Raman")
+  return app
+}
+
+test("the Offline bar opens the sheet, which lists the pending change", async () => {
+  await renderAppWithQueuedNote()
+
+  await pressButton(/Offline/)
+
+  expect(await screen.findByText("Note · Priya Raman")).toBeOnTheScreen()
+  expect(screen.getByText(/^Last synced/)).toBeOnTheScreen()
+})
+
+test("Sync now sends the change as soon as the server answers", async () => {
+  const { server } = await renderAppWithQueuedNote()
+  await pressButton(/Offline/)
+  server.isReachable = true
+
+  await pressButton("Sync now")
+
+  expect(await screen.findByText("Nothing to send")).toBeOnTheScreen()
+  expect(server.listNoteBodies()).toEqual([NOTE_BODY])
+})
+
+test("shows the server's message for a rejected change", async () => {
+  await openSheetWithRejectedNote()
+
+  expect(screen.getAllByText("Rejected: Only field users add notes.").length).toBeGreaterThan(0)
+})
+
+test("Retry sends a rejected change again", async () => {
+  const { server } = await openSheetWithRejectedNote()
+  server.handle(NOTE_ROUTE, server.saveNote)
+
+  await pressButton("Retry")
+
+  await screen.findByText("Nothing to send")
+  expect(server.listNoteBodies()).toEqual([NOTE_BODY])
+})
+
+test("Copy text copies what the user typed", async () => {
+  const { services } = await openSheetWithRejectedNote()
+
+  await pressButton("Copy text")
+
+  await screen.findByText("Copied")
+  expect(await services.clipboard.readText()).toBe(NOTE_BODY)
+})
+
+test("Discard removes a rejected change only after a confirmation", async () => {
+  await openSheetWithRejectedNote()
+  await pressButton("Discard")
+  expect(screen.getByText("1 change to send")).toBeOnTheScreen()
+
+  await pressButton("Yes, discard")
+
+  await waitFor(() => expect(screen.queryByText(NOTE_BODY)).toBeNull())
+})
+
+test("shows an unreadable change instead of dropping it", async () => {
+  const { device, restart } = await renderAppWithQueuedNote()
+  const { values } = device.keyValueStore
+  values.set(
+    [...values.keys()].find((key) => key.includes("/outbox/")),
+    "{",
+  )
+  await restart("/leads")
+
+  await pressButton(/1 change needs attention/)
+
+  expect(await screen.findByText("Unreadable change")).toBeOnTheScreen()
+})
