@@ -2,6 +2,6 @@ import type { FeatureRoutes } from "../../navigation/types"
 import { MoreScreen } from "./more-screen"
 
 export const moreRoutes: FeatureRoutes = {
-  tab: { name: "More", path: "more", icon: "menu", component: MoreScreen },
+  tab: { name: "More", path: "more", icon: "more-horizontal", component: MoreScreen },
   screens: [],
 }
