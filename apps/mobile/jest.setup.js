@@ -16,6 +16,8 @@ jest.mock("expo-audio", () => ({
   setAudioModeAsync: jest.fn(),
 }))
 jest.mock("react-native-webview", () => ({ WebView: require("react-native").View }))
+// No stylesheet is compiled under Jest, so no color token has a value.
+jest.mock("uniwind", () => ({ ...jest.requireActual("uniwind"), useCSSVariable: () => "#000000" }))
 // The default mock returns undefined and zeros, which would give every record the same id.
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),

@@ -8,10 +8,10 @@ import { createCacheStore as createWebCacheStore } from "./cache-store.web"
 import { createKeyValueStore } from "./key-value-store"
 import { createKeyValueStore as createWebKeyValueStore } from "./key-value-store.web"
 
-// Runs the store's real SQL on SQLite compiled to JavaScript.
+// Runs the store's real SQL on SQLite compiled to WebAssembly.
 jest.mock("expo-sqlite", () => ({
   async openDatabaseAsync() {
-    const { Database } = await require("sql.js/dist/sql-asm.js")()
+    const { Database } = await require("sql.js/dist/sql-wasm-inline.js")()
     const database = new Database()
     const getAllAsync = async (sql, parameters) =>
       (database.exec(sql, parameters)[0]?.values ?? []).map(([value]) => ({ value }))

@@ -16,11 +16,12 @@ import { Banner, Button, FormTextField } from "../ui"
 const newAccountSchema = z.object({ name: personNameSchema, password: newPasswordSchema })
 const existingAccountSchema = z.object({ name: z.string(), password: existingPasswordSchema })
 
-type InvitationFormProps = { token: string; invitation: Invitation }
+type InvitationFormProps = { token: string; invitation: Invitation; onAccepted?: () => void }
 
 export function InvitationForm({
   token,
   invitation: { hasAccount },
+  onAccepted,
 }: InvitationFormProps): ReactElement {
   const accept = useAcceptInvitation(token)
   const { control, handleSubmit, setFocus } = useForm({
@@ -31,7 +32,7 @@ export function InvitationForm({
   function submitForm(): void {
     if (accept.isPending) return
     void handleSubmit(({ name, password }) =>
-      accept.mutate(hasAccount ? { password } : { name, password }),
+      accept.mutate(hasAccount ? { password } : { name, password }, { onSuccess: onAccepted }),
     )()
   }
 

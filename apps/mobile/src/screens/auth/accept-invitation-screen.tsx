@@ -38,7 +38,13 @@ export function AcceptInvitationScreen({
             message="Changes that were not sent stay on this device."
           />
         )}
-        <InvitationForm key={token} token={token} invitation={invitation} />
+        <InvitationForm
+          key={token}
+          token={token}
+          invitation={invitation}
+          // The navigator closes this screen by itself only when the session status changes.
+          onAccepted={state.status === "signedIn" ? leaveScreen : undefined}
+        />
         <Button label={leaveLabel} variant="ghost" onPress={leaveScreen} />
       </AuthLayout>
     )
