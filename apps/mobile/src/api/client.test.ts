@@ -38,7 +38,7 @@ test("times out after 15 seconds", async () => {
   jest.useFakeTimers()
   createStubServer().handle(ROUTE, () => createDeferred().promise)
   const onError = jest.fn()
-  signIn().catch(onError)
+  void signIn().catch(onError)
 
   await jest.advanceTimersByTimeAsync(14_999)
   expect(onError).not.toHaveBeenCalled()

@@ -2,11 +2,10 @@ import { type ReactElement, useState } from "react"
 
 import { getErrorMessage } from "../../api/errors"
 import { useOutboxCounts } from "../../hooks/sync/use-outbox"
-import { useSession, useSessionActions } from "../../session/hooks"
+import { useSessionActions } from "../../session/hooks"
 import { ActionSheet, formatCount, ListRow, ListSection, useConfirm, useToast } from "../ui"
 
 export function SignOutSection(): ReactElement {
-  const { user } = useSession()
   const { signOut } = useSessionActions()
   const { unsentCount } = useOutboxCounts()
   const confirm = useConfirm()
@@ -50,7 +49,7 @@ export function SignOutSection(): ReactElement {
         actions={[
           {
             label: "Sign out and keep changes",
-            description: `Sent the next time ${user.email} signs in here`,
+            description: "They are sent when you sign in here again",
             icon: "log-out",
             onPress: () => endSession(false),
           },

@@ -26,7 +26,7 @@ export function OperationRow({ operation }: { operation: Operation }): ReactElem
 
   if (rejection) {
     return (
-      <View className="border-border flex-row gap-3 border-b px-4 py-3">
+      <View className="flex-row gap-3 border-b border-border px-4 py-3">
         <IconTile icon="alert-circle" tone="destructive" />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{description.title}</Text>
@@ -45,7 +45,7 @@ export function OperationRow({ operation }: { operation: Operation }): ReactElem
   }
 
   return (
-    <View className="border-border flex-row items-center gap-3 border-b px-4 py-3">
+    <View className="flex-row items-center gap-3 border-b border-border px-4 py-3">
       {file?.mimeType.startsWith("image/") ? (
         <Thumbnail attachmentId={operation.subjectId} />
       ) : (
@@ -72,7 +72,7 @@ export function OperationRow({ operation }: { operation: Operation }): ReactElem
 function Thumbnail({ attachmentId }: { attachmentId: string }): ReactElement {
   const { uri } = useAttachmentImage(attachmentId, "thumbnail")
   return (
-    <View className="bg-muted size-12 overflow-hidden rounded-md">
+    <View className="size-11 overflow-hidden rounded-md bg-muted">
       <Image source={uri} alt="" style={THUMBNAIL_STYLE} />
     </View>
   )

@@ -1,8 +1,14 @@
 import { screen, waitFor } from "@testing-library/react-native"
 
-import { createProblem } from "../../../test/stub-server"
-import { NOTE_ROUTE } from "../../../test/sync/lead-server"
+import { FakeDevice } from "../../../test/fakes/fake-device"
+import { createPickedPhoto } from "../../../test/fakes/fake-photo-picker"
+import { renderApp } from "../../../test/render-app"
+import { createProblem, createStubServer } from "../../../test/stub-server"
+import { NOTE_ROUTE, UPLOAD_ROUTE } from "../../../test/sync/lead-server"
 import { NOTE_BODY, pressButton, renderAppWithQueuedNote } from "../../../test/sync/queued-note"
+import { createDeferred } from "../../../test/wait"
+import { createSession } from "../../session/session"
+import { uploadInspectionPhoto } from "../../sync/operations/inspection"
 
 async function openSheetWithRejectedNote() {
   const app = await renderAppWithQueuedNote()
@@ -71,15 +77,36 @@ test("Discard removes a rejected change only after a confirmation", async () => 
 })
 
 test("shows an unreadable change instead of dropping it", async () => {
-  const { device, restart } = await renderAppWithQueuedNote()
-  const { values } = device.keyValueStore
+  const app = await renderAppWithQueuedNote()
+  const { values } = app.device.keyValueStore
   values.set(
     [...values.keys()].find((key) => key.includes("/outbox/")),
     "{",
   )
-  await restart("/leads")
+  await app.restart("/leads")
 
   await pressButton(/1 change needs attention/)
 
   expect(await screen.findByText("Unreadable change")).toBeOnTheScreen()
+})
+
+test("shows the progress of an upload", async () => {
+  const server = createStubServer()
+  server.handle(UPLOAD_ROUTE, () => createDeferred().promise)
+  const device = new FakeDevice()
+  const photo = createPickedPhoto()
+  device.addFile(photo.uri, "x".repeat(4_200_000))
+  const earlierSession = createSession(device.createServices())
+  await earlierSession.signIn(server.issueToken())
+  const payload = { id: "1", inspectionId: "2", findingId: "3", assembly: "Chimney A" }
+  await earlierSession.state
+    .get()
+    .engine.outbox.enqueue([uploadInspectionPhoto.build(payload, photo)])
+  earlierSession.stop()
+  await renderApp({ server, device, url: "/more" })
+
+  await pressButton(/1 change to send/)
+
+  expect(await screen.findByText(/^2.* of 4.* MB$/)).toBeOnTheScreen()
+  expect(screen.getByLabelText("Uploading Photo · Chimney A")).toBeOnTheScreen()
 })

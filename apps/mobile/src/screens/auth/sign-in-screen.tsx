@@ -23,7 +23,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <AuthLayout title="Wythe" subtitle="Leads, inspections and QA for masonry crews">
+    <AuthLayout title="Wythe" subtitle="The field workspace for masons">
       {expiredEmail !== undefined && !signIn.error && (
         <Banner
           tone="info"
@@ -62,7 +62,7 @@ export function SignInScreen(): ReactElement {
         className="mt-2"
       />
       <Text variant="secondary" className="pt-2 text-center">
-        No account yet? Your company’s admin can invite you.
+        No account? Your admin can invite you.
       </Text>
     </AuthLayout>
   )
