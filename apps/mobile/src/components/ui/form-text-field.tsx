@@ -3,18 +3,21 @@ import { type Control, Controller, type FieldPath, type FieldValues } from "reac
 
 import { TextField, type TextFieldProps } from "./text-field"
 
-type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
+export type FormTextFieldProps<Values extends FieldValues, Output> = Omit<
   TextFieldProps,
   "value" | "onChangeText" | "onBlur" | "error" | "ref"
 > & {
   control: Control<Values, unknown, Output>
   name: FieldPath<Values>
+  /** Rewrites each edit before the form stores it. */
+  formatText?: (text: string, previousText: string) => string
 }
 
 /** A TextField bound to a string field of a react-hook-form form. */
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
+  formatText,
   ...props
 }: FormTextFieldProps<Values, Output>): ReactElement {
   return (
@@ -25,7 +28,7 @@ export function FormTextField<Values extends FieldValues, Output>({
         <TextField
           ref={field.ref}
           value={field.value ?? ""}
-          onChangeText={field.onChange}
+          onChangeText={(text) => field.onChange(formatText?.(text, field.value ?? "") ?? text)}
           onBlur={field.onBlur}
           error={fieldState.error?.message}
           {...props}
