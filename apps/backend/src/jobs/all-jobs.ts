@@ -6,9 +6,11 @@ import { scanJobs } from "../scans/jobs"
 import { textingJobs } from "../texting/jobs"
 import type { Job } from "./define-job"
 import { deleteExpiredRowsJob } from "./delete-expired-rows"
+import { unlockAbandonedJobsJob } from "./unlock-abandoned-jobs"
 
 export const allJobs: Job[] = [
   deleteExpiredRowsJob,
+  unlockAbandonedJobsJob,
   deleteCompanyFilesJob,
   ...attachmentJobs,
   ...reportJobs,
