@@ -11,7 +11,9 @@ import { createTestDatabase } from "../support/test-database"
 /** A database and a storage directory that last for the current test. */
 export async function createDataStores() {
   const database = await createTestDatabase()
-  onTestFinished(async () => void (await database.drop()))
+  onTestFinished(async () => {
+    await database.drop()
+  })
   const storageDirectory = await createTemporaryDirectory()
   return {
     database,
@@ -26,7 +28,9 @@ export async function startInstance(
   installation: Installation = SOURCE_INSTALLATION,
 ) {
   const server = await createServerProcess(installation, settings)
-  onTestFinished(async () => void (await server.stop()))
+  onTestFinished(async () => {
+    await server.stop()
+  })
   await server.start()
   return server
 }

@@ -42,7 +42,9 @@ export async function startObjectStore() {
     },
   )
   await once(store, "spawn")
-  onTestFinished(async () => void (await stopProcess(store, "SIGKILL")))
+  onTestFinished(async () => {
+    await stopProcess(store, "SIGKILL")
+  })
 
   // A bucket is a directory of the filer. Storing a file in it proves that a volume is ready.
   await waitUntil(async () => {

@@ -8,6 +8,7 @@ import { externalLinks } from "./external-links"
 import { createFileStore } from "./file-store"
 import { createIdempotencyKey } from "./ids"
 import { createKeyValueStore } from "./key-value-store"
+import { locationService } from "./location"
 import { createLocks } from "./locks"
 import { networkMonitor } from "./network"
 import { photoPicker } from "./photo-picker"
@@ -34,6 +35,7 @@ export function createDeviceServices(serverUrl: string): Services {
     clipboard: clipboardService,
     documentPicker,
     externalLinks,
+    location: locationService,
     photoPicker,
     sharing: sharingService,
   }

@@ -4,6 +4,7 @@ import type { BrowserService } from "./browser-types"
 import type { ClipboardService } from "./clipboard"
 import type { DocumentPicker } from "./document-picker"
 import type { ExternalLinks } from "./external-links"
+import type { LocationService } from "./location"
 import type { PhotoPicker } from "./photo-picker-types"
 import type { SharingService } from "./sharing-types"
 import type { SyncServices } from "./sync-types"
@@ -15,6 +16,7 @@ export type Services = SyncServices & {
   clipboard: ClipboardService
   documentPicker: DocumentPicker
   externalLinks: ExternalLinks
+  location: LocationService
   photoPicker: PhotoPicker
   sharing: SharingService
 }
