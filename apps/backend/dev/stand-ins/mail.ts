@@ -11,6 +11,9 @@ const querySchema = z.object({ to: z.string().optional() })
 
 function createMailRouter(smtpServer: StubSmtpServer): Router {
   return Router()
+    .get("/server", (_request, response) => {
+      response.json({ url: smtpServer.url })
+    })
     .get("/messages", (request, response) => {
       response.json({ items: smtpServer.listMail(parseInput(querySchema, request.query).to) })
     })

@@ -36,7 +36,7 @@ const storeSwitch = new FailureSwitch({
     off: "Work normally",
     cancel: "The buyer cancels",
     fail: "The store fails",
-    undelivered: "The buyer pays, but the receipt is lost",
+    undelivered: "The paid receipt is lost",
   },
 })
 const stateSwitch = new FailureSwitch<"grace" | "expired">({
@@ -54,7 +54,7 @@ function createStoreRouter(dependencies: Dependencies): Router {
     const account = await authenticateRequest(request, dependencies)
     const { companyId } = requireMember(account, ADMIN_ROLES)
     if (storeSwitch.getMode(companyId) === "fail") {
-      throw new ApiError("receipt_invalid", "The store is not available. You were not charged.")
+      throw new ApiError("receipt_invalid", "The store is not available.")
     }
     return companyId
   }

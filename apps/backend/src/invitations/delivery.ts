@@ -1,4 +1,4 @@
-import { ROLE_DESCRIPTIONS, ROLE_LABELS } from "@wythe/domain/accounts"
+import { ROLE_LABELS } from "@wythe/domain/accounts"
 
 import type { Dependencies } from "../dependencies"
 import { attemptDelivery } from "../mail/attempt-delivery"
@@ -19,7 +19,7 @@ export async function deliverInvitation(
     to: email,
     subject: `Join ${companyName} on Wythe`,
     heading: `Join ${companyName}`,
-    introduction: `${opening} to work with ${companyName} in Wythe, the field workspace for masonry contractors. Your role is ${ROLE_LABELS[role]}. ${ROLE_DESCRIPTIONS[role]}.`,
+    introduction: `${opening} to work with ${companyName} in Wythe, the field workspace for masonry contractors. Your role is ${ROLE_LABELS[role]}.`,
     buttonLabel: "Accept the invitation",
     publicUrl,
     path,

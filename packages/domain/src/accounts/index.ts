@@ -12,7 +12,7 @@ export const ROLE_LABELS: Record<Role, string> = {
 export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   admin: "Does all field work, and manages the team, settings and plan",
   field: "Works on leads, inspections, QA and scans",
-  reviewer: "Reads and approves assigned QA records only",
+  reviewer: "Sees and approves assigned QA only",
 }
 
 /** The app's URL scheme, as in app.json. A web workspace path after it opens the same screen. */

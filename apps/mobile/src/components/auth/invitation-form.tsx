@@ -1,16 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import {
-  existingPasswordSchema,
-  MIN_PASSWORD_LENGTH,
-  newPasswordSchema,
-  personNameSchema,
-} from "@wythe/domain/accounts"
+import { existingPasswordSchema, newPasswordSchema, personNameSchema } from "@wythe/domain/accounts"
 import type { ReactElement } from "react"
 import { useForm } from "react-hook-form"
 import { z } from "zod"
 
 import { getErrorMessage } from "../../api/errors"
 import { type Invitation, useAcceptInvitation } from "../../hooks/auth/use-invitation"
+import { CURRENT_PASSWORD_PROPS, NEW_PASSWORD_PROPS } from "../account/password-fields"
 import { Banner, Button, FormTextField } from "../ui"
 
 const newAccountSchema = z.object({ name: personNameSchema, password: newPasswordSchema })
@@ -54,14 +50,8 @@ export function InvitationForm({
         control={control}
         name="password"
         label="Password"
-        hint={
-          hasAccount
-            ? "You already have a Wythe account. Enter its password."
-            : `At least ${MIN_PASSWORD_LENGTH} characters`
-        }
-        secureTextEntry
-        autoComplete={hasAccount ? "current-password" : "new-password"}
-        autoCapitalize="none"
+        hint={hasAccount ? "You already have a Wythe account. Enter its password." : undefined}
+        {...(hasAccount ? CURRENT_PASSWORD_PROPS : NEW_PASSWORD_PROPS)}
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />

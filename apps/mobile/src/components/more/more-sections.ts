@@ -1,10 +1,12 @@
 import type { ComponentType } from "react"
 
-import { SignOutSection } from "./sign-out-section"
+import { AccountSection } from "./account-section"
+import { CompanySection } from "./company-section"
 import { SyncSection } from "./sync-section"
 
 /** The sections of More, from top to bottom. A section renders null for a role that it excludes. */
 export const MORE_SECTIONS: Record<string, ComponentType> = {
+  company: CompanySection,
   sync: SyncSection,
-  signOut: SignOutSection,
+  account: AccountSection,
 }

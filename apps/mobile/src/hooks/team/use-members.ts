@@ -14,3 +14,8 @@ export const membersQuery = defineCompanyQuery({
 export function useMembers(): QueryResult<Member[]> {
   return useCompanyQuery(membersQuery)
 }
+
+export function isOnlyAdmin(member: Member, members: Member[]): boolean {
+  const hasOtherAdmin = members.some(({ id, role }) => role === "admin" && id !== member.id)
+  return member.role === "admin" && !hasOtherAdmin
+}

@@ -2,14 +2,14 @@ import { ROLE_LABELS } from "@wythe/domain/accounts"
 import type { ReactElement } from "react"
 
 import { getErrorMessage, isRefusal } from "../../api/errors"
+import { OpenInAppButton } from "../../components/account/open-in-app-button"
 import { AuthLayout } from "../../components/auth/auth-layout"
 import { InvitationForm } from "../../components/auth/invitation-form"
 import { Banner, Button, joinDetails, Skeleton, SkeletonGroup } from "../../components/ui"
+import { useLeaveToHome } from "../../hooks/account/use-leave-to-home"
 import { useInvitation } from "../../hooks/auth/use-invitation"
 import type { ScreenProps } from "../../navigation/types"
 import { useSessionState } from "../../session/hooks"
-
-const HOME_SCREENS = { signedOut: "SignIn", noCompany: "NoCompany", signedIn: "Tabs" } as const
 
 export function AcceptInvitationScreen({
   route,
@@ -18,11 +18,7 @@ export function AcceptInvitationScreen({
   const token = route.params?.token ?? ""
   const state = useSessionState()
   const { data: invitation, error, isFetching, refetch } = useInvitation(token)
-  const leaveLabel = state.status === "signedOut" ? "Go to sign-in" : "Back to Wythe"
-
-  function leaveScreen(): void {
-    navigation.reset({ routes: [{ name: HOME_SCREENS[state.status] }] })
-  }
+  const leaveToHome = useLeaveToHome()
 
   if (invitation) {
     const isOtherUser = state.status !== "signedOut" && state.user.email !== invitation.email
@@ -43,9 +39,17 @@ export function AcceptInvitationScreen({
           token={token}
           invitation={invitation}
           // The navigator closes this screen by itself only when the session status changes.
-          onAccepted={state.status === "signedIn" ? leaveScreen : undefined}
+          onAccepted={state.status === "signedIn" ? leaveToHome.onPress : undefined}
         />
-        <Button label={leaveLabel} variant="ghost" onPress={leaveScreen} />
+        {invitation.hasAccount && (
+          <Button
+            label="Forgot password?"
+            variant="ghost"
+            onPress={() => navigation.navigate("ForgotPassword", { email: invitation.email })}
+          />
+        )}
+        <OpenInAppButton path="invitation" params={{ token }} />
+        <Button {...leaveToHome} variant="ghost" />
       </AuthLayout>
     )
   }
@@ -53,7 +57,7 @@ export function AcceptInvitationScreen({
   if (isRefusal(error)) {
     return (
       <AuthLayout title="This invitation can’t be used" subtitle={error.message}>
-        <Button label={leaveLabel} onPress={leaveScreen} />
+        <Button {...leaveToHome} />
       </AuthLayout>
     )
   }
@@ -67,7 +71,7 @@ export function AcceptInvitationScreen({
           isBusy={isFetching}
           onPress={() => void refetch()}
         />
-        <Button label={leaveLabel} variant="ghost" onPress={leaveScreen} />
+        <Button {...leaveToHome} variant="ghost" />
       </AuthLayout>
     )
   }

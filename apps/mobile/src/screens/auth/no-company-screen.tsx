@@ -4,9 +4,10 @@ import type { ReactElement } from "react"
 import { getErrorMessage } from "../../api/errors"
 import { AuthLayout } from "../../components/auth/auth-layout"
 import { Banner, Button } from "../../components/ui"
+import type { ScreenProps } from "../../navigation/types"
 import { useSessionActions, useSessionState } from "../../session/hooks"
 
-export function NoCompanyScreen(): ReactElement | null {
+export function NoCompanyScreen({ navigation }: ScreenProps<"NoCompany">): ReactElement | null {
   const state = useSessionState()
   const { refreshProfile, signOut } = useSessionActions()
   const check = useMutation({ mutationFn: refreshProfile })
@@ -32,6 +33,11 @@ export function NoCompanyScreen(): ReactElement | null {
         variant="outline"
         isBusy={leave.isPending}
         onPress={() => leave.mutate()}
+      />
+      <Button
+        label="Delete account"
+        variant="ghost"
+        onPress={() => navigation.navigate("DeleteAccountWithoutCompany")}
       />
     </AuthLayout>
   )

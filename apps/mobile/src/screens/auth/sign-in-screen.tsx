@@ -4,16 +4,18 @@ import type { ReactElement } from "react"
 import { useForm } from "react-hook-form"
 
 import { getErrorMessage, isConnectionError } from "../../api/errors"
+import { CURRENT_PASSWORD_PROPS } from "../../components/account/password-fields"
 import { AuthLayout } from "../../components/auth/auth-layout"
 import { Banner, Button, FormTextField, Text } from "../../components/ui"
 import { useSignIn } from "../../hooks/auth/use-sign-in"
+import type { ScreenProps } from "../../navigation/types"
 import { useSessionState } from "../../session/hooks"
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   const state = useSessionState()
   const expiredEmail = state.status === "signedOut" ? state.expiredEmail : undefined
   const signIn = useSignIn()
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
     defaultValues: { email: expiredEmail ?? "", password: "" },
   })
@@ -48,9 +50,7 @@ export function SignInScreen(): ReactElement {
         control={control}
         name="password"
         label="Password"
-        secureTextEntry
-        autoComplete="current-password"
-        autoCapitalize="none"
+        {...CURRENT_PASSWORD_PROPS}
         returnKeyType="go"
         onSubmitEditing={submitForm}
       />
@@ -60,6 +60,12 @@ export function SignInScreen(): ReactElement {
         isBusy={signIn.isPending}
         onPress={submitForm}
         className="mt-2"
+      />
+      <Button
+        label="Forgot password?"
+        variant="ghost"
+        size="compact"
+        onPress={() => navigation.navigate("ForgotPassword", { email: getValues("email") })}
       />
       <Text variant="secondary" className="pt-2 text-center">
         No account? Your admin can invite you.

@@ -3,9 +3,9 @@ import { type ReactElement, useState } from "react"
 import { getErrorMessage } from "../../api/errors"
 import { useOutboxCounts } from "../../hooks/sync/use-outbox"
 import { useSessionActions } from "../../session/hooks"
-import { ActionSheet, formatCount, ListRow, ListSection, useConfirm, useToast } from "../ui"
+import { ActionSheet, formatCount, ListRow, useConfirm, useToast } from "../ui"
 
-export function SignOutSection(): ReactElement {
+export function SignOutRow(): ReactElement {
   const { signOut } = useSessionActions()
   const { unsentCount } = useOutboxCounts()
   const confirm = useConfirm()
@@ -40,7 +40,7 @@ export function SignOutSection(): ReactElement {
   }
 
   return (
-    <ListSection title="Account">
+    <>
       <ListRow title="Sign out" icon="log-out" onPress={() => void confirmSignOut()} />
       <ActionSheet
         isOpen={isChoosing}
@@ -62,6 +62,6 @@ export function SignOutSection(): ReactElement {
           },
         ]}
       />
-    </ListSection>
+    </>
   )
 }
