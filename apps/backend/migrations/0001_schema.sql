@@ -107,6 +107,32 @@ CREATE TABLE "companies" (
 );
 --> statement-breakpoint
 ALTER TABLE "companies" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "crm_connections" (
+	"company_id" uuid PRIMARY KEY DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"webhook_url" text NOT NULL,
+	"encrypted_signing_secret" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "crm_connections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "handoffs" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"lead_id" uuid,
+	"report_id" uuid,
+	"handoff_status" text DEFAULT 'pending' NOT NULL,
+	"sort_order" bigint GENERATED ALWAYS AS IDENTITY (sequence name "handoffs_sort_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"attempt_number" integer DEFAULT 1 NOT NULL,
+	"queued_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"dispatched_at" timestamp(3) with time zone,
+	"failure_reason" text,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "handoffs_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "handoffs_one_subject" CHECK (num_nonnulls(lead_id, report_id) = 1)
+);
+--> statement-breakpoint
+ALTER TABLE "handoffs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "idempotency_records" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"key" text NOT NULL,
@@ -437,6 +463,56 @@ CREATE TABLE "sync_counters" (
 );
 --> statement-breakpoint
 ALTER TABLE "sync_counters" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "text_opt_outs" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"phone_e164" text NOT NULL,
+	"source" text NOT NULL,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "text_opt_outs_company_id_phone_e164_pk" PRIMARY KEY("company_id","phone_e164")
+);
+--> statement-breakpoint
+ALTER TABLE "text_opt_outs" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "text_template_lists" (
+	"company_id" uuid PRIMARY KEY DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"templates" jsonb NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "text_template_lists" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "texting_lines" (
+	"company_id" uuid PRIMARY KEY DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"base_url" text NOT NULL,
+	"account_sid" text NOT NULL,
+	"encrypted_secret" text NOT NULL,
+	"encrypted_signing_key" text,
+	"phone_e164" text NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "texting_lines" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "texts" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"lead_id" uuid NOT NULL,
+	"direction" text NOT NULL,
+	"phone_e164" text NOT NULL,
+	"body" text NOT NULL,
+	"media_count" integer DEFAULT 0 NOT NULL,
+	"status" text NOT NULL,
+	"provider_id" text,
+	"sort_order" bigint GENERATED ALWAYS AS IDENTITY (sequence name "texts_sort_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"attempt_number" integer DEFAULT 1 NOT NULL,
+	"queued_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"dispatched_at" timestamp(3) with time zone,
+	"failure_reason" text,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "texts_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "texts_unique_provider_id" UNIQUE("company_id","provider_id","direction")
+);
+--> statement-breakpoint
+ALTER TABLE "texts" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "tile_sources" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -466,6 +542,10 @@ ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREI
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crm_connections" ADD CONSTRAINT "crm_connections_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handoffs" ADD CONSTRAINT "handoffs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handoffs" ADD CONSTRAINT "handoffs_lead_fk" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."leads"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "handoffs" ADD CONSTRAINT "handoffs_report_fk" FOREIGN KEY ("company_id","report_id") REFERENCES "public"."reports"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_records" ADD CONSTRAINT "idempotency_records_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspection_findings" ADD CONSTRAINT "inspection_findings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inspection_findings" ADD CONSTRAINT "inspection_findings_inspection_fk" FOREIGN KEY ("company_id","inspection_id") REFERENCES "public"."inspections"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -505,6 +585,11 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_property_fk" FOREIGN KEY ("company
 ALTER TABLE "record_aliases" ADD CONSTRAINT "record_aliases_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_changes" ADD CONSTRAINT "sync_changes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_opt_outs" ADD CONSTRAINT "text_opt_outs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "text_template_lists" ADD CONSTRAINT "text_template_lists_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "texting_lines" ADD CONSTRAINT "texting_lines_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "texts" ADD CONSTRAINT "texts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "texts" ADD CONSTRAINT "texts_lead_fk" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."leads"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tiles" ADD CONSTRAINT "tiles_source_id_tile_sources_id_fk" FOREIGN KEY ("source_id") REFERENCES "public"."tile_sources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "attachments_company_id_owner_id_index" ON "attachments" USING btree ("company_id","owner_id");--> statement-breakpoint
 CREATE INDEX "credentials_user_id_index" ON "credentials" USING btree ("user_id");--> statement-breakpoint
@@ -512,6 +597,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "purchases_company_id_index" ON "purchases" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "handoffs_by_lead" ON "handoffs" USING btree ("company_id","lead_id");--> statement-breakpoint
+CREATE INDEX "handoffs_by_report" ON "handoffs" USING btree ("company_id","report_id");--> statement-breakpoint
+CREATE INDEX "handoffs_pending" ON "handoffs" USING btree ("queued_at") WHERE handoff_status = 'pending';--> statement-breakpoint
 CREATE INDEX "idempotency_records_created_at_index" ON "idempotency_records" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "inspections_company_id_property_id_index" ON "inspections" USING btree ("company_id","property_id");--> statement-breakpoint
 CREATE INDEX "activities_company_id_lead_id_created_at_index" ON "activities" USING btree ("company_id","lead_id","created_at");--> statement-breakpoint
@@ -526,12 +614,16 @@ CREATE INDEX "properties_by_house_number" ON "properties" USING btree ("company_
 CREATE INDEX "qa_records_company_id_property_id_index" ON "qa_records" USING btree ("company_id","property_id");--> statement-breakpoint
 CREATE INDEX "reports_company_id_property_id_index" ON "reports" USING btree ("company_id","property_id");--> statement-breakpoint
 CREATE INDEX "sync_changes_company_id_version_index" ON "sync_changes" USING btree ("company_id","version");--> statement-breakpoint
+CREATE INDEX "texts_by_lead" ON "texts" USING btree ("company_id","lead_id","sort_order");--> statement-breakpoint
+CREATE INDEX "texts_unanswered" ON "texts" USING btree ("queued_at") WHERE status = 'queued' and provider_id is null;--> statement-breakpoint
 CREATE INDEX "tiles_by_source" ON "tiles" USING btree ("source_id");--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "attachments" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "deleted_attachments" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "users" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "purchases" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "companies" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "crm_connections" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "handoffs" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "idempotency_records" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "inspection_findings" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "inspections" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
@@ -555,5 +647,9 @@ CREATE POLICY "company_isolation" ON "reports" AS PERMISSIVE FOR ALL TO "wythe_t
 CREATE POLICY "company_isolation" ON "record_aliases" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "sync_changes" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "sync_counters" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "text_opt_outs" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "text_template_lists" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "texting_lines" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "texts" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "shared_read" ON "tile_sources" AS PERMISSIVE FOR SELECT TO "wythe_tenant" USING (true);--> statement-breakpoint
 CREATE POLICY "shared_read" ON "tiles" AS PERMISSIVE FOR SELECT TO "wythe_tenant" USING (true);

@@ -1,0 +1,5 @@
+export * from "./consent"
+export * from "./line"
+export * from "./messages"
+export * from "./segments"
+export * from "./templates"
