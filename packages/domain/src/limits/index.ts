@@ -108,3 +108,12 @@ export const SCAFFOLD_LIMITS = {
   platformWidth: { min: 18 },
   topRailHeight: { min: 38, max: 45 },
 } as const
+
+/** BRE Digest 251, in millimeters. */
+export const CRACK_WIDTH_LIMITS_MM = {
+  visible: { min: 0.1 },
+  fine: { max: 1 },
+  moderate: { max: 5 },
+  wide: { max: 15 },
+  severe: { max: 25 },
+} as const

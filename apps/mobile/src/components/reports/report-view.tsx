@@ -9,6 +9,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { formatDateTime, Screen, Text } from "../ui"
+import { MaterialsEstimate } from "./materials-estimate"
 import type { ReportDocument } from "./report-document"
 import { ReportFindingRow } from "./report-finding-row"
 import { ReportOverview } from "./report-overview"
@@ -66,6 +67,7 @@ function ReportActions({ report }: { report: ReportDocument }): ReactElement {
 function ReportAppendix({ report }: { report: ReportDocument }): ReactElement {
   return (
     <View className="gap-4 px-4 py-6">
+      <MaterialsEstimate content={report.content} />
       {report.sourceType !== "qa" && <Text variant="caption">{VISUAL_SURVEY_NOTICE}</Text>}
     </View>
   )
