@@ -1,3 +1,4 @@
+import { seedCanvassVisits } from "./canvassing"
 import { seedInspections } from "./inspections"
 import { seedInvitations } from "./invitations"
 import { seedLeads } from "./leads"
@@ -12,6 +13,7 @@ export async function seedSampleRecords(seed: SeedContext): Promise<void> {
   await seedInvitations(seed)
   const propertyIds = await seedProperties(seed)
   await seedLeads(seed, propertyIds)
+  await seedCanvassVisits(seed, propertyIds)
   await seedInspections(seed, propertyIds)
   await seedQaRecords(seed, propertyIds)
 }

@@ -2,6 +2,8 @@ import { z } from "zod"
 
 import { attachmentSchema } from "../attachments/schemas"
 import { listAttachments } from "../attachments/service"
+import { visitSchema } from "../canvassing/schemas"
+import { listVisits } from "../canvassing/service"
 import type { MemberContext } from "../db/company-context"
 import { listPropertyInspections } from "../inspections/read-service"
 import { propertyInspectionSchema } from "../inspections/schemas"
@@ -11,6 +13,7 @@ import { getProperty } from "./service"
 export const propertyDetailSchema = propertySummarySchema
   .extend({
     inspections: z.array(propertyInspectionSchema),
+    visits: z.array(visitSchema),
     attachments: z.array(attachmentSchema),
   })
   .meta({ id: "PropertyDetail" })
@@ -24,6 +27,7 @@ export async function getPropertyDetail(
   return {
     ...property,
     inspections: await listPropertyInspections(context, property.id),
+    visits: await listVisits(context, property.id),
     attachments: await listAttachments(context, "property", [property.id]),
   }
 }

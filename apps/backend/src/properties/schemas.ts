@@ -15,6 +15,7 @@ export const propertySummarySchema = z
     doNotKnock: z.boolean(),
     lastVisitOutcome: z.enum(VISIT_OUTCOMES).nullable(),
     lastVisitAt: timestampSchema.nullable(),
+    lastVisitBy: z.string().nullish(),
     lastActivityAt: timestampSchema,
     createdAt: timestampSchema,
     updatedAt: timestampSchema,

@@ -33,6 +33,7 @@ export const properties = pgTable(
     doNotKnock: boolean().notNull().default(false),
     lastVisitOutcome: text({ enum: VISIT_OUTCOMES }),
     lastVisitAt: isoTimestamp(),
+    lastVisitBy: text(),
     lastActivityAt: isoTimestamp().notNull().default(currentTime),
     createdAt: isoTimestamp().notNull().default(currentTime),
     updatedAt: isoTimestamp().notNull().default(currentTime),

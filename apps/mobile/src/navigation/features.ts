@@ -1,4 +1,5 @@
 import { authRoutes } from "../screens/auth/routes"
+import { canvassingRoutes } from "../screens/canvassing/routes"
 import { inspectionRoutes } from "../screens/inspections/routes"
 import { leadRoutes } from "../screens/leads/routes"
 import { moreRoutes } from "../screens/more/routes"
@@ -11,6 +12,7 @@ export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   // One line per feature.
   leadRoutes,
   propertyRoutes,
+  canvassingRoutes,
   inspectionRoutes,
   reportRoutes,
   moreRoutes,

@@ -1,2 +1,2 @@
-export const VISIT_OUTCOMES = ["noAnswer", "notInterested", "interested", "leadCreated"] as const
-export type VisitOutcome = (typeof VISIT_OUTCOMES)[number]
+export * from "./street"
+export * from "./visit"

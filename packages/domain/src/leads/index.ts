@@ -80,3 +80,16 @@ export const NAME_OR_PHONE_MESSAGE = "Enter a name or a phone number"
 export function getLeadTitle(lead: { name: string; phoneE164: string | null }): string {
   return lead.name || (lead.phoneE164 ? formatPhoneNumber(lead.phoneE164) : "Unnamed lead")
 }
+
+/** A lead's details as a form holds them. */
+export const leadFormSchema = z
+  .object({
+    name: leadNameSchema,
+    phone: optionalPhoneSchema,
+    email: optionalEmailSchema,
+    workRequest: workRequestSchema,
+  })
+  .refine((lead) => lead.name !== "" || lead.phone !== "", {
+    path: ["name"],
+    message: NAME_OR_PHONE_MESSAGE,
+  })

@@ -15,6 +15,12 @@ export function AddLeadSheet(props: AddLeadSheetProps): ReactElement {
       icon: "phone",
       onPress: () => navigation.navigate("PhoneEntry"),
     },
+    {
+      label: "Canvass",
+      description: "Work a street door by door",
+      icon: "map-pin",
+      onPress: () => navigation.navigate("Canvass"),
+    },
   ]
   return <ActionSheet {...props} title="Add a lead" actions={actions} />
 }

@@ -1,16 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod"
-import {
-  getLeadTitle,
-  leadNameSchema,
-  NAME_OR_PHONE_MESSAGE,
-  optionalEmailSchema,
-  optionalPhoneSchema,
-  workRequestSchema,
-} from "@wythe/domain/leads"
+import { getLeadTitle, leadFormSchema } from "@wythe/domain/leads"
 import { formatPhoneNumber } from "@wythe/domain/phone"
 import type { ReactElement } from "react"
 import { useForm } from "react-hook-form"
-import { z } from "zod"
 
 import { getErrorMessage } from "../../api/errors"
 import type { Schemas } from "../../api/types"
@@ -20,18 +12,6 @@ import { useSummaries } from "../../hooks/sync/use-records"
 import { playSuccessHaptic } from "../../services/haptics"
 import { Banner, Button, FormScreen, FormTextField, useDiscardGuard } from "../ui"
 import { PhoneField } from "./phone-field"
-
-const leadFormSchema = z
-  .object({
-    name: leadNameSchema,
-    phone: optionalPhoneSchema,
-    email: optionalEmailSchema,
-    workRequest: workRequestSchema,
-  })
-  .refine((lead) => lead.name !== "" || lead.phone !== "", {
-    path: ["name"],
-    message: NAME_OR_PHONE_MESSAGE,
-  })
 
 type LeadFormProps = { lead: Schemas["LeadSummary"]; onSaved: () => void }
 

@@ -1,6 +1,7 @@
 import type { ComponentType } from "react"
 
 import type { Schemas } from "../../api/types"
+import { LogVisitTile } from "../canvassing/log-visit-tile"
 import { NewInspectionTile } from "../inspections/new-inspection-tile"
 
 type PropertyActionTile = ComponentType<{ property: Schemas["PropertySummary"] }>
@@ -9,4 +10,5 @@ type PropertyActionTile = ComponentType<{ property: Schemas["PropertySummary"] }
 export const PROPERTY_ACTION_TILES: readonly PropertyActionTile[] = [
   // One line per feature.
   NewInspectionTile,
+  LogVisitTile,
 ]

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 
 import type { Schemas } from "../../api/types"
+import { DoorBadges } from "../canvassing/door-badges"
 import { SyncState } from "../sync/sync-state"
 import { BadgeRow } from "../ui"
 
@@ -12,6 +13,7 @@ export function PropertyBadges({
 }): ReactElement {
   return (
     <BadgeRow>
+      <DoorBadges property={property} />
       <SyncState id={property.id} />
     </BadgeRow>
   )

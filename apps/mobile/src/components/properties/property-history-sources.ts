@@ -1,4 +1,5 @@
 import type { Schemas } from "../../api/types"
+import { listVisitHistory } from "../canvassing/visit-history-entry"
 import { listInspectionHistory } from "../inspections/inspection-history-entry"
 import type { HistoryEntry } from "./history-entry"
 
@@ -8,4 +9,5 @@ type HistorySource = (property: Schemas["PropertyDetail"]) => HistoryEntry[]
 export const PROPERTY_HISTORY_SOURCES: readonly HistorySource[] = [
   // One line per feature.
   listInspectionHistory,
+  listVisitHistory,
 ]

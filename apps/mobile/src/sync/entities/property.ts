@@ -8,7 +8,13 @@ export const propertyEntity = defineListEntity<
 >({
   compareSummaries: compareByLastActivity,
   fetchDetail: (api, id) => readData(api.GET("/api/properties/{id}", { params: { path: { id } } })),
-  buildDetail: (summary, fetched) => ({ inspections: [], attachments: [], ...fetched, ...summary }),
+  buildDetail: (summary, fetched) => ({
+    inspections: [],
+    visits: [],
+    attachments: [],
+    ...fetched,
+    ...summary,
+  }),
   selectPrefetched: (summaries) => summaries.slice(0, PREFETCHED_RECORD_COUNT),
   listRelatedRecords: ({ inspections }) =>
     inspections

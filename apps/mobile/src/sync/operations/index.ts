@@ -1,11 +1,15 @@
+import { canvassingOperations } from "./canvassing"
 import type { OperationDefinition } from "./define"
 import { inspectionOperations } from "./inspection"
 import { leadOperations } from "./lead"
 import { propertyOperations } from "./property"
+import { propertyPhotoOperations } from "./property-photo"
 
 export const operationDefinitions: OperationDefinition[] = [
   // One line per feature.
   ...leadOperations,
   ...propertyOperations,
+  ...propertyPhotoOperations,
+  ...canvassingOperations,
   ...inspectionOperations,
 ]
