@@ -92,6 +92,19 @@ CREATE TABLE "purchases" (
 );
 --> statement-breakpoint
 ALTER TABLE "purchases" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "canvass_visits" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"outcome" text NOT NULL,
+	"note" text NOT NULL,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "canvass_visits_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "canvass_visits" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -299,6 +312,7 @@ CREATE TABLE "properties" (
 	"do_not_knock" boolean DEFAULT false NOT NULL,
 	"last_visit_outcome" text,
 	"last_visit_at" timestamp(3) with time zone,
+	"last_visit_by" text,
 	"last_activity_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	"updated_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
@@ -542,6 +556,8 @@ ALTER TABLE "credentials" ADD CONSTRAINT "credentials_user_id_users_id_fk" FOREI
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "canvass_visits" ADD CONSTRAINT "canvass_visits_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "canvass_visits" ADD CONSTRAINT "canvass_visits_property_fk" FOREIGN KEY ("company_id","property_id") REFERENCES "public"."properties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crm_connections" ADD CONSTRAINT "crm_connections_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handoffs" ADD CONSTRAINT "handoffs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "handoffs" ADD CONSTRAINT "handoffs_lead_fk" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."leads"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -597,6 +613,7 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "users_company_id_index" ON "users" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "purchases_company_id_index" ON "purchases" USING btree ("company_id");--> statement-breakpoint
+CREATE INDEX "canvass_visits_company_id_property_id_index" ON "canvass_visits" USING btree ("company_id","property_id");--> statement-breakpoint
 CREATE INDEX "handoffs_by_lead" ON "handoffs" USING btree ("company_id","lead_id");--> statement-breakpoint
 CREATE INDEX "handoffs_by_report" ON "handoffs" USING btree ("company_id","report_id");--> statement-breakpoint
 CREATE INDEX "handoffs_pending" ON "handoffs" USING btree ("queued_at") WHERE handoff_status = 'pending';--> statement-breakpoint
@@ -621,6 +638,7 @@ CREATE POLICY "company_isolation" ON "attachments" AS PERMISSIVE FOR ALL TO "wyt
 CREATE POLICY "company_isolation" ON "deleted_attachments" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "users" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "purchases" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "canvass_visits" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "companies" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "crm_connections" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "handoffs" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { accountRoutes } from "../screens/account/routes"
 import { authRoutes } from "../screens/auth/routes"
 import { canvassingRoutes } from "../screens/canvassing/routes"
 import { inspectionRoutes } from "../screens/inspections/routes"
@@ -17,4 +18,5 @@ export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   reportRoutes,
   moreRoutes,
   authRoutes,
+  accountRoutes,
 ]
