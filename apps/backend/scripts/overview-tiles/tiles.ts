@@ -16,7 +16,7 @@ function belongsToZoom({ properties }: Feature, zoom: number): boolean {
   return zoom === MAX_ZOOM || (properties?.min_zoom ?? 0) <= zoom + 1
 }
 
-/** Returns each vector tile that has land, in base64, by "z/x/y". */
+/** Returns each vector tile, in base64, by "z/x/y". */
 export function createOverviewTiles(): Record<string, string> {
   const layers = Object.entries(createOverviewLayers())
   const tiles: Record<string, string> = {}
@@ -37,7 +37,6 @@ export function createOverviewTiles(): Record<string, string> {
           const tile = index.getTile(zoom, x, y)
           return tile?.features.length ? [[name, tile] as const] : []
         })
-        if (tileLayers.length === 0) continue
         // @ts-expect-error @types/vt-pbf asks for indexes, but the package documents and reads tiles.
         const bytes = vtpbf.fromGeojsonVt(Object.fromEntries(tileLayers), ENCODING)
         tiles[`${zoom}/${x}/${y}`] = Buffer.from(bytes).toString("base64")

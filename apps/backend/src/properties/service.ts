@@ -4,6 +4,7 @@ import {
   findByAddress,
   formatAddress,
   isMorePrecise,
+  isSameBuilding,
   parseAddress,
 } from "@wythe/domain/addresses"
 import { and, eq, or, sql } from "drizzle-orm"
@@ -14,6 +15,7 @@ import { getOnlyRow } from "../db/database"
 import { ApiError, requireRow } from "../errors/api-error"
 import { addCompanyStreet, removeUnusedCompanyStreets } from "../places/company-streets"
 import { loadPostalIndex, parseAddressWithTowns } from "../places/postal-codes"
+import { markPropertyQaRecordsChanged } from "../qa/summaries"
 import { createAlias, resolveAlias } from "../sync/aliases"
 import { deriveAddressColumns } from "./address-columns"
 import { choosePosition, readPosition } from "./position"
@@ -132,11 +134,6 @@ export async function createProperty(
   return getOnlyRow(rows)
 }
 
-function isSameBuilding(first: AddressParts, second: AddressParts): boolean {
-  const firstBuilding = { address: formatAddress({ ...first, unit: "" }) }
-  return findByAddress([firstBuilding], formatAddress({ ...second, unit: "" })) !== undefined
-}
-
 /** Changes the address and the position together: a position never outlives the building that it belongs to. */
 async function relocateProperty(
   context: CompanyContext,
@@ -182,6 +179,7 @@ export async function updateProperty(
     .returning()
   const property = requireRow(rows, "property")
   context.markChanged("property", property.id)
+  if (address) await markPropertyQaRecordsChanged(context, property.id)
   return property
 }
 

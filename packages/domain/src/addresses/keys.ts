@@ -75,3 +75,11 @@ export function findByAddress<Item extends { address: string }>(
   )
   return matches.length === 1 ? matches[0]?.record : undefined
 }
+
+/** Returns true when the two differ at most in their unit, or in how much of the locality they name. */
+export function isSameBuilding(first: AddressParts, second: AddressParts): boolean {
+  return (
+    createDoorKey({ ...first, unit: "" }) === createDoorKey({ ...second, unit: "" }) &&
+    areLocalitiesCompatible(first, second)
+  )
+}

@@ -21,8 +21,9 @@ export function EditAddressScreen({ route, navigation }: ScreenProps<"EditAddres
         const match = findByAddress(properties, address)
         return match && match.id !== property.id ? "Another property has this address" : undefined
       }}
-      save={async (fields) => {
-        if (fields.address !== property.address) await changeAddress(property.id, fields)
+      save={async ({ address }) => {
+        // The server decides whether the position stays, so a suggestion never replaces a corrected pin.
+        if (address !== property.address) await changeAddress(property.id, { address })
       }}
       onSaved={() => navigation.goBack()}
     />

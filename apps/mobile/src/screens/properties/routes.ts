@@ -1,14 +1,18 @@
 import { type FeatureRoutes, FIELD_ROLES } from "../../navigation/types"
 import { AddPropertyScreen } from "./add-property-screen"
+import { CorrectPinScreen } from "./correct-pin-screen"
 import { EditAddressScreen } from "./edit-address-screen"
 import { PropertyDetailScreen } from "./property-detail-screen"
 import { PropertyListScreen } from "./property-list-screen"
+import { PropertyMapScreen } from "./property-map-screen"
 
 declare module "../../navigation/types" {
   interface ScreenParams {
     AddProperty: undefined
     PropertyDetail: { propertyId: string }
     EditAddress: { propertyId: string }
+    CorrectPin: { propertyId: string }
+    PropertyMap: undefined
   }
 }
 
@@ -45,6 +49,22 @@ export const propertyRoutes: FeatureRoutes = {
       title: "Edit address",
       tab: "Properties",
       component: EditAddressScreen,
+    },
+    {
+      name: "CorrectPin",
+      path: "properties/:propertyId/pin",
+      title: "Correct pin",
+      tab: "Properties",
+      component: CorrectPinScreen,
+      isFullWidth: true,
+    },
+    {
+      name: "PropertyMap",
+      path: "properties/map",
+      title: "Map",
+      tab: "Properties",
+      component: PropertyMapScreen,
+      isFullWidth: true,
     },
   ],
 }

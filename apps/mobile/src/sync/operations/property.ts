@@ -1,4 +1,9 @@
-import { splitAddress } from "@wythe/domain/addresses"
+import {
+  type Coordinates,
+  isSameBuilding,
+  parseAddress,
+  splitAddress,
+} from "@wythe/domain/addresses"
 
 import type { Schemas } from "../../api/types"
 import { defineOperation, overlaySummary } from "./define"
@@ -13,15 +18,15 @@ export type PropertyFields = {
   locationPrecision?: NonNullable<PropertySummary["locationPrecision"]>
 }
 
+const NO_POSITION = { lat: null, lng: null, locationPrecision: null }
+
 function buildProperty(
   fields: PropertyFields & { id: string },
   createdAt: string,
 ): PropertySummary {
   return {
     postalCode: null,
-    lat: null,
-    lng: null,
-    locationPrecision: null,
+    ...NO_POSITION,
     doNotKnock: false,
     lastVisitOutcome: null,
     lastVisitAt: null,
@@ -59,7 +64,14 @@ export const updateProperty = defineOperation<{ id: string; changes: PropertyFie
   // Each edit holds the whole address, and a position must not outlive the address that it had.
   merge: (_earlier, later) => later,
   listOverlays: ({ id, changes }) => [
-    overlaySummary("property", id, (property) => property && { ...property, ...changes }),
+    overlaySummary("property", id, (property) => {
+      if (!property) return undefined
+      const keepsPosition = isSameBuilding(
+        parseAddress(property.address),
+        parseAddress(changes.address),
+      )
+      return { ...property, ...(!keepsPosition && NO_POSITION), ...changes }
+    }),
   ],
   describe: ({ changes }) => ({
     title: `Address · ${splitAddress(changes.address).street}`,
@@ -68,4 +80,25 @@ export const updateProperty = defineOperation<{ id: string; changes: PropertyFie
   }),
 })
 
-export const propertyOperations = [createProperty, updateProperty]
+/** A null `position` returns the pin to where the server places the address. */
+export const movePin = defineOperation<{ id: string; position: Coordinates | null }>({
+  type: "property.movePin",
+  getRecord: ({ id }) => ({ entityType: "property", id }),
+  send: (api, { id, position }) =>
+    api.PATCH("/api/properties/{id}", {
+      params: { path: { id } },
+      body: position ?? { lat: null, lng: null },
+    }),
+  merge: (_earlier, later) => later,
+  listOverlays: ({ id, position }) => [
+    overlaySummary("property", id, (property) =>
+      property && position ? { ...property, ...position, locationPrecision: "pin" } : property,
+    ),
+  ],
+  describe: ({ id }, { getSummary }) => ({
+    title: `Map pin · ${splitAddress(getSummary("property", id)?.address ?? "Property").street}`,
+    icon: "map-pin",
+  }),
+})
+
+export const propertyOperations = [createProperty, updateProperty, movePin]
