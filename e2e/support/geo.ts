@@ -1,10 +1,13 @@
 import { execFile } from "node:child_process"
 import { randomUUID } from "node:crypto"
+import { writeFile } from "node:fs/promises"
+import { createRequire } from "node:module"
 import path from "node:path"
 import { promisify } from "node:util"
 
 import { expect, type Locator, type Page } from "@playwright/test"
 
+import { createTileArchive } from "../../apps/backend/test/tile-archives"
 import type { ApiClient } from "./api-client"
 import { ROOT_DIRECTORY } from "./paths"
 import { getServerEnvironment } from "./server-environment"
@@ -33,6 +36,38 @@ export async function addProperty(
   const id = randomUUID()
   await api.post("/properties", { id, address, ...fields })
   return id
+}
+
+export async function countProperties(api: ApiClient): Promise<number> {
+  return (await api.get("/sync/changes?wait=false")).summaries.property.length
+}
+
+/** Inside the one tile that `importParkTile` adds, far from every other test's pins. */
+export const PARK_POSITION = { lat: 37.6882, lng: -97.3334, locationPrecision: "address" }
+
+/** Imports a street map that is one tile of parkland. */
+export async function importParkTile(): Promise<void> {
+  const { fromGeojsonVt } = createRequire(path.join(BACKEND_DIRECTORY, "package.json"))("vt-pbf")
+  const square = [
+    [0, 0],
+    [4096, 0],
+    [4096, 4096],
+    [0, 4096],
+    [0, 0],
+  ]
+  const data = Buffer.from(
+    fromGeojsonVt({
+      landuse: { features: [{ type: 3, geometry: [square], tags: { kind: "park" } }] },
+    }),
+  )
+  const filePath = path.join(getServerEnvironment().runDirectory, `${randomUUID()}.pmtiles`)
+  await writeFile(
+    filePath,
+    createTileArchive([{ z: 15, x: 7524, y: 12675, data }], {
+      bounds: [-97.34, 37.68, -97.33, 37.7],
+    }),
+  )
+  await runOperatorCommand("import-tiles", filePath)
 }
 
 export function getMap(page: Page): Locator {

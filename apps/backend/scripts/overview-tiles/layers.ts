@@ -40,12 +40,13 @@ const NEIGHBOR_CITY_MIN_POPULATION = 100_000
 const MIN_POPULATION_BY_ZOOM: [zoom: number, population: number][] = [
   [4, 1_000_000],
   [5, 400_000],
-  [6, 150_000],
-  [7, 60_000],
-  [8, 25_000],
-  [9, 10_000],
-  [10, 4000],
-  [11, 0],
+  [6, 180_000],
+  [7, 90_000],
+  [8, 45_000],
+  [9, 20_000],
+  [10, 8000],
+  [11, 2500],
+  [12, 0],
 ]
 
 function createFeature(geometry: Geometry, properties: Feature["properties"]): Feature {
@@ -132,7 +133,7 @@ function listTownLabels(): Feature[] {
       const minZoom = MIN_POPULATION_BY_ZOOM.find(
         ([, minPopulation]) => rankedPopulation >= minPopulation,
       )?.[0]
-      return createFeature(loc, { kind: "locality", name, min_zoom: minZoom })
+      return createFeature(loc, { kind: "locality", name, population, min_zoom: minZoom })
     })
 }
 

@@ -1,4 +1,9 @@
-import { type Coordinates, findByAddress, parseAddress } from "@wythe/domain/addresses"
+import {
+  type Coordinates,
+  findByAddress,
+  isSameBuilding,
+  parseAddress,
+} from "@wythe/domain/addresses"
 
 import type { CompanyContext } from "../db/company-context"
 import type { Candidate } from "./candidate"
@@ -6,7 +11,7 @@ import { listCompanyCandidates } from "./company-candidates"
 import { listCompletionCandidates, listTypedPostalAreas } from "./completion-candidates"
 import { listImportedCandidates } from "./imported-candidates"
 import { locateAddress } from "./locate-service"
-import { calculateDistanceCost } from "./match-cost"
+import { calculateDistanceCost, COSTS } from "./match-cost"
 import { loadPostalIndex } from "./postal-codes"
 import { parsePlaceQuery } from "./query"
 import type { Place } from "./schemas"
@@ -47,6 +52,14 @@ function rankPlaces(candidates: Candidate[], serviceArea: ServiceArea): Place[] 
   return places
 }
 
+function isKnownInTown(candidates: Candidate[], { address }: Place): boolean {
+  const parts = { ...parseAddress(address), postalCode: "" }
+  return candidates.some(
+    ({ place, cost }) =>
+      cost < COSTS.completion && isSameBuilding(parseAddress(place.address), parts),
+  )
+}
+
 /** Moves a house that is only known to be on its street to where its neighbors put it. */
 async function refinePosition(context: CompanyContext, place: Place): Promise<Place> {
   if (place.kind !== "address" || place.locationPrecision !== "street") return place
@@ -62,13 +75,14 @@ export async function searchPlaces(context: CompanyContext, text: string): Promi
   const serviceArea = await getServiceArea(context, postalIndex)
   const typedAreas = listTypedPostalAreas(postalIndex, query, serviceArea)
   const center = typedAreas[0] ?? serviceArea[0] ?? CENTER_OF_UNITED_STATES
-  const [bestPlace, ...otherPlaces] = rankPlaces(
-    [
-      ...(await listCompanyCandidates(context, query)),
-      ...(await listImportedCandidates(context, query, center)),
-      ...listCompletionCandidates(query, typedAreas, serviceArea),
-    ],
-    serviceArea,
+  const knownCandidates = [
+    ...(await listCompanyCandidates(context, query)),
+    ...(await listImportedCandidates(context, query, center)),
+  ]
+  // A street that is known in a town is not guessed into that town's other ZIP codes.
+  const completions = listCompletionCandidates(query, typedAreas, serviceArea).filter(
+    ({ place }) => query.postalCodePrefix || !isKnownInTown(knownCandidates, place),
   )
+  const [bestPlace, ...otherPlaces] = rankPlaces([...knownCandidates, ...completions], serviceArea)
   return bestPlace ? [await refinePosition(context, bestPlace), ...otherPlaces] : []
 }

@@ -88,6 +88,12 @@ describe("imported addresses", () => {
     expect(addresses).toEqual(["20 Inman St, Cambridge, MA 02139"])
   })
 
+  test("does not offer a known street in its town's other ZIP codes", async () => {
+    const addresses = await searchAddresses(client, "55 Inman St, Cambridge, MA")
+
+    expect(addresses).toEqual(["55 Inman St, Cambridge, MA 02139"])
+  })
+
   test("ranks the address near the company's properties first", async () => {
     const mediaClient = await createAuthenticatedClient("field")
     await createProperty(mediaClient, { address: "418 Orchard Lane, Media, PA 19063" })

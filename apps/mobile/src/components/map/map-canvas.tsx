@@ -37,7 +37,7 @@ type MapCanvasProps = MapCamera & {
 
 function ButtonGroup({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View className="rounded-full border border-border bg-card shadow-sm shadow-black/15">
+    <View className="rounded-full border border-border bg-card shadow-sm shadow-black/15 dark:bg-muted">
       {children}
     </View>
   )
@@ -109,11 +109,7 @@ export function MapCanvas({
         </ButtonGroup>
       </View>
       <View className="pointer-events-none absolute right-20 bottom-2.5 left-3 flex-row">
-        <Text
-          variant="caption"
-          maxFontSizeMultiplier={1.2}
-          className="rounded-sm bg-map-land/80 px-1"
-        >
+        <Text variant="caption" maxFontSizeMultiplier={1.2} className="rounded-sm bg-map-land px-1">
           {hasStreets ? "© OpenStreetMap · GeoNames" : "US Census · Natural Earth · GeoNames"}
         </Text>
       </View>

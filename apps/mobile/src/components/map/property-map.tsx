@@ -57,6 +57,14 @@ export function PropertyMap({
 
   return (
     <View className="flex-1">
+      {properties.length === 0 && (
+        <Banner
+          icon="home"
+          title="No properties yet"
+          message="Each address that you add gets a pin here."
+          className="mx-4 mb-2"
+        />
+      )}
       {unlocatedProperties.length > 0 && (
         <Banner
           icon="map-pin"

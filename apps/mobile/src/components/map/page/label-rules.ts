@@ -1,15 +1,23 @@
 import {
   CenteredTextSymbolizer,
+  type Feature,
   type LabelRule,
   LineLabelPlacement,
   LineLabelSymbolizer,
+  Padding,
 } from "protomaps-leaflet"
 
 import type { MapPalette } from "../map-types"
 import { hasKind } from "./paint-rules"
 
-const FONT_FAMILY = "system-ui, sans-serif"
-const MAX_LARGE_TOWN_ZOOM = 6
+// The app's font exists on the web. A phone's web view uses the system's.
+const FONT_FAMILY = "Inter_500Medium, system-ui, sans-serif"
+const TOWN_LABEL_PADDING = 16
+const MIN_CITY_POPULATION = 180_000
+
+function isCity(feature: Feature | undefined): boolean {
+  return Number(feature?.props.population) >= MIN_CITY_POPULATION
+}
 
 /** In order of priority: a label is dropped where an earlier one is in its way. */
 export function listLabelRules(palette: MapPalette): LabelRule[] {
@@ -32,15 +40,15 @@ export function listLabelRules(palette: MapPalette): LabelRule[] {
       dataLayer: "places",
       maxzoom: 15,
       filter: (zoom, { props }) => props.kind === "locality" && Number(props.min_zoom) <= zoom,
-      sort: (first, second) => Number(first.min_zoom) - Number(second.min_zoom),
-      symbolizer: new CenteredTextSymbolizer({
-        ...text,
-        fill: palette.foreground,
-        font: (zoom, feature) =>
-          zoom > MAX_LARGE_TOWN_ZOOM && Number(feature?.props.min_zoom) <= MAX_LARGE_TOWN_ZOOM
-            ? `600 15px ${FONT_FAMILY}`
-            : `500 13px ${FONT_FAMILY}`,
-      }),
+      sort: (first, second) => Number(second.population) - Number(first.population),
+      symbolizer: new Padding(
+        TOWN_LABEL_PADDING,
+        new CenteredTextSymbolizer({
+          ...text,
+          fill: (_zoom, feature) => (isCity(feature) ? palette.foreground : text.fill),
+          font: (zoom, feature) => `500 ${isCity(feature) && zoom >= 8 ? 16 : 13}px ${FONT_FAMILY}`,
+        }),
+      ),
     },
     {
       dataSource: "overview",

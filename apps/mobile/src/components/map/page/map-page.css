@@ -35,9 +35,9 @@
   padding: 1px 5px;
   border-color: var(--muted-foreground);
   border-width: 0 1.5px 1.5px;
-  background: none;
+  background: var(--map-land);
   color: var(--muted-foreground);
-  text-shadow: 0 0 3px var(--map-land);
+  text-shadow: none;
 }
 
 .map-marker > span {
@@ -50,6 +50,10 @@
 
 .map-page .map-marker.leaflet-interactive:active > span {
   scale: 0.92;
+}
+
+.map-marker:not(.leaflet-interactive) > span {
+  opacity: 0.55;
 }
 
 .map-marker svg {
