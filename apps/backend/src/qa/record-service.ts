@@ -1,4 +1,4 @@
-import { calculateQaCounts, createPresetEdits, getQaTemplate, type QaEvent } from "@wythe/domain/qa"
+import { calculateQaCounts, createPresetEdits, type QaEvent } from "@wythe/domain/qa"
 import { eq } from "drizzle-orm"
 
 import { deleteAttachments } from "../attachments/service"
@@ -71,10 +71,10 @@ export async function createQaRecord(
   newRecord: NewQaRecord,
 ): Promise<QaRecord> {
   const { transaction } = context
-  const { id, jobType, templateVersion } = newRecord
+  const { id, templateVersion } = newRecord
   const { id: propertyId } = await getProperty(context, newRecord.propertyId)
   const authorship = getAuthorship(context)
-  const edits = createPresetEdits(getQaTemplate(templateVersion), jobType, authorship)
+  const edits = createPresetEdits(newRecord, authorship)
   const counts = calculateQaCounts({ templateVersion, edits, discrepancies: [], resolutions: [] })
 
   const { rowCount } = await transaction

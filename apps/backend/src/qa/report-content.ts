@@ -1,4 +1,5 @@
 import {
+  getEntryTitle,
   getQaTemplate,
   listExhibitEntries,
   listItemsWithResult,
@@ -13,11 +14,11 @@ import type { QaRecordDetail } from "./schemas"
 
 /** The closed record in the shape of every report, for the report screen and the CRM handoff. */
 export function buildQaReportContent(record: QaRecordDetail): ReportContent {
-  const { items, itemsByCode } = getQaTemplate(record.templateVersion)
+  const template = getQaTemplate(record.templateVersion)
   const responses = mergeEdits(record.edits)
   const resultCounts = QA_RESULTS.map(
     (result) =>
-      `${listItemsWithResult(items, responses, result).length} ${QA_RESULT_LABELS[result]}`,
+      `${listItemsWithResult(template.items, responses, result).length} ${QA_RESULT_LABELS[result]}`,
   )
   return buildReportContent({
     summary: `${record.projectName}: ${resultCounts.join(", ")}. Every discrepancy is resolved. The PDF holds each answer and both signatures.`,
@@ -25,7 +26,7 @@ export function buildQaReportContent(record: QaRecordDetail): ReportContent {
       id: entry.id,
       assembly: "Resolved discrepancies",
       conditionCode: null,
-      title: `${entry.label} · ${entry.itemCode} ${itemsByCode.get(entry.itemCode)?.text}`,
+      title: `${getEntryTitle(template, entry)}, item ${entry.itemCode}`,
       severity: null,
       location: entry.location,
       notes: [

@@ -133,7 +133,7 @@ const newQaEditSchema = z.object({
   change: qaFieldChangeSchema,
   replacedEditId: z
     .string()
-    .max(36)
+    .max(50)
     .nullish()
     .describe("The edit that the user saw in this field."),
   editedAt: z.iso

@@ -2,7 +2,7 @@ import { describeMeasurement } from "./measure"
 import { listItemsWithResult } from "./progress"
 import { type QaContent, type QaDiscrepancy, type QaResolution, sortByTime } from "./record"
 import type { QaResponse, QaResponses } from "./responses"
-import { getQaTemplate, type QaItem } from "./template"
+import { getQaTemplate, type QaItem, type QaTemplate } from "./template"
 
 export type DiscrepancyStatus = "open" | "resolved" | "failedAgain"
 
@@ -51,6 +51,12 @@ export function listExhibitEntries<Discrepancy extends QaDiscrepancy>(
       entry === itemEntries.at(-1) && hasFailedAgain(itemEntries, responses.get(entry.itemCode))
     return needsNewResolution ? { ...entry, status: "failedAgain" } : entry
   })
+}
+
+/** Returns, for example, "A-2 · Repointing". The item's own text would read as a statement of compliance. */
+export function getEntryTitle({ sections }: QaTemplate, { label, itemCode }: ExhibitEntry): string {
+  const section = sections.find(({ items }) => items.some(({ code }) => code === itemCode))
+  return `${label} · ${section?.title ?? itemCode}`
 }
 
 /** Lists the failed items that have no Exhibit A entry. */

@@ -1,5 +1,5 @@
 import type { Authored, QaEdit } from "./record"
-import type { QaSection, QaTemplate } from "./template"
+import { getQaTemplate, type QaSection, type QaTemplate } from "./template"
 
 export const QA_JOB_TYPES = ["repointing", "chimney", "blockWall", "veneer"] as const
 export type QaJobType = (typeof QA_JOB_TYPES)[number]
@@ -25,15 +25,14 @@ export function listExcludedSections(template: QaTemplate, jobType: QaJobType | 
 
 /** The N/A answers that a new record starts with. An offline device derives the same ids as the server. */
 export function createPresetEdits(
-  template: QaTemplate,
-  jobType: QaJobType | null,
+  record: { id: string; templateVersion: number; jobType: QaJobType | null },
   authorship: Omit<Authored, "id">,
 ): QaEdit[] {
-  return listExcludedSections(template, jobType)
+  return listExcludedSections(getQaTemplate(record.templateVersion), record.jobType)
     .flatMap((section) => section.items)
     .map((item) => ({
       ...authorship,
-      id: `preset-${item.code}`,
+      id: `${record.id}:${item.code}`,
       itemCode: item.code,
       change: { field: "result", value: "na" },
       replacedEditId: null,

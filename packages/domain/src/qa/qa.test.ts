@@ -244,7 +244,9 @@ test.each([
   ["veneer", 61],
   [null, 0],
 ] as const)("starts a %s job with %d items marked N/A", (jobType, expectedCount) => {
-  expect(qa.createPresetEdits(template, jobType, buildAuthored("", 0))).toHaveLength(expectedCount)
+  expect(
+    qa.createPresetEdits({ id: "record", templateVersion: 1, jobType }, buildAuthored("", 0)),
+  ).toHaveLength(expectedCount)
 })
 
 describe("signatureSchema", () => {

@@ -46,8 +46,10 @@ export function mergeEdits(edits: readonly QaEdit[]): QaResponses {
 }
 
 /** Lists the edits that lost to a different value from an author who had not seen them. */
-export function listOverriddenEdits(edits: readonly QaEdit[]): QaEdit[] {
-  const responses = mergeEdits(edits)
+export function listOverriddenEdits(
+  edits: readonly QaEdit[],
+  responses: QaResponses = mergeEdits(edits),
+): QaEdit[] {
   const seenEditIds = new Set(edits.map((edit) => edit.replacedEditId))
   return edits
     .filter(({ id, itemCode, change }) => {

@@ -1,6 +1,7 @@
 import {
   DISCREPANCY_STATUS_LABELS,
   type ExhibitEntry,
+  getEntryTitle,
   listExhibitEntries,
   listPhotoIds,
 } from "@wythe/domain/qa"
@@ -17,7 +18,7 @@ const LABEL_WIDTH = 96
 function createEntryTitle({ fonts, template }: QaLayout, entry: ExhibitEntry): Block[] {
   const tone = entry.status === "resolved" ? TONES.success : TONES.destructive
   const badge = createBadge(fonts, DISCREPANCY_STATUS_LABELS[entry.status], tone)
-  const title = `${entry.label} · ${entry.itemCode} ${template.itemsByCode.get(entry.itemCode)?.text}`
+  const title = getEntryTitle(template, entry)
   const row = createRow([
     {
       left: 0,
@@ -43,6 +44,7 @@ function createDiscrepancy(layout: QaLayout, entry: ExhibitEntry): Block[] {
   return [
     ...createEntryTitle(layout, entry),
     ...createFields(layout, {
+      [`Item ${entry.itemCode}`]: layout.template.itemsByCode.get(entry.itemCode)?.text ?? "",
       Description: entry.description,
       Location: entry.location,
       "Corrective action": entry.correctiveAction,
