@@ -5,6 +5,8 @@ import type { Config } from "./config"
 import { createDatabase, type Database } from "./db/database"
 import { createLogger } from "./logger"
 import { createMailer, type Mailer } from "./mail/mailer"
+import { createScanAnalyzer } from "./scan-analysis/create-scan-analyzer"
+import type { ScanAnalyzer } from "./scan-analysis/types"
 import { createStorage } from "./storage/create-storage"
 import type { FileStorage } from "./storage/file-storage"
 import { ChangeListener } from "./sync/change-listener"
@@ -18,6 +20,7 @@ export type Dependencies = {
   storage: FileStorage
   /** Null when SMTP_URL is unset. */
   mailer: Mailer | null
+  scanAnalyzer: ScanAnalyzer
   changeListener: ChangeListener
 }
 
@@ -32,6 +35,7 @@ export async function createDependencies(config: Config): Promise<Dependencies> 
     auth: createAuth({ config, database, logger, mailer }),
     storage: await createStorage(config),
     mailer,
+    scanAnalyzer: createScanAnalyzer(),
     changeListener: new ChangeListener(config.DATABASE_URL, logger),
   }
 }

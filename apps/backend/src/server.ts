@@ -40,6 +40,7 @@ export async function startServer(
       dependencies.changeListener.stop(),
       jobRunner.stop(),
     ])
+    await dependencies.scanAnalyzer.close()
     await dependencies.database.$client.end()
   }
 }

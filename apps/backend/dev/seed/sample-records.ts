@@ -6,6 +6,7 @@ import { seedProperties } from "./properties"
 import { seedQaRecords } from "./qa"
 import type { SeedContext } from "./seed-context"
 import { grantPlan } from "./subscription"
+import { seedHandoff, seedTexts } from "./texts"
 
 /** The records of a believable company. Each feature adds its own here. */
 export async function seedSampleRecords(seed: SeedContext): Promise<void> {
@@ -14,6 +15,9 @@ export async function seedSampleRecords(seed: SeedContext): Promise<void> {
   const propertyIds = await seedProperties(seed)
   await seedLeads(seed, propertyIds)
   await seedCanvassVisits(seed, propertyIds)
+  const leadIds = await seedLeads(seed, propertyIds)
+  await seedTexts(seed, leadIds)
+  await seedHandoff(seed, leadIds)
   await seedInspections(seed, propertyIds)
   await seedQaRecords(seed, propertyIds)
 }

@@ -3,6 +3,7 @@ import { eq } from "drizzle-orm"
 import { users } from "../../src/auth/tables"
 import type { Dependencies } from "../../src/dependencies"
 import { importSampleAddresses, seedPropertiesAtSampleAddresses } from "./addresses"
+import { connectStandIns } from "./connections"
 import { seedCompany } from "./seed-company"
 
 export const DEV_LOGINS = [
@@ -10,6 +11,7 @@ export const DEV_LOGINS = [
   { email: "field@keystone.example", description: "field user" },
   { email: "reviewer@keystone.example", description: "reviewer" },
   { email: "admin@empty.example", description: "admin of an empty company" },
+  { email: "admin@no-line.example", description: "admin with text history and no line" },
 ]
 
 /** Seeds the companies of DEV_LOGINS, unless an earlier start did. */
@@ -22,6 +24,12 @@ export async function seedDevCompanies(dependencies: Dependencies): Promise<void
     emailDomain: "keystone.example",
   })
   await seedPropertiesAtSampleAddresses({ dependencies, ...company })
+  await connectStandIns(dependencies, company.companyId)
+  await seedCompany(dependencies, {
+    seed: "sample",
+    emailDomain: "no-line.example",
+    name: "Old Line Masonry",
+  })
   await seedCompany(dependencies, {
     seed: "empty",
     emailDomain: "empty.example",

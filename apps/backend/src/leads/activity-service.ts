@@ -1,5 +1,5 @@
 import type { ActivityKind } from "@wythe/domain/leads"
-import { and, desc, eq, sql } from "drizzle-orm"
+import { and, desc, eq, type SQL, sql } from "drizzle-orm"
 
 import { type CompanyContext, getAuthorship } from "../db/company-context"
 import { requireRow } from "../errors/api-error"
@@ -43,10 +43,11 @@ export async function addActivity(
 export function listActivities(
   { transaction }: CompanyContext,
   leadId: string,
+  condition?: SQL,
 ): Promise<Activity[]> {
   return transaction
     .select()
     .from(activities)
-    .where(eq(activities.leadId, leadId))
+    .where(and(eq(activities.leadId, leadId), condition))
     .orderBy(desc(activities.createdAt))
 }

@@ -5,6 +5,8 @@ import { listAttachments } from "../attachments/service"
 import { visitSchema } from "../canvassing/schemas"
 import { listVisits } from "../canvassing/service"
 import type { MemberContext } from "../db/company-context"
+import { getPropertyHandoffs } from "../handoff/read-service"
+import { propertyHandoffsSchema } from "../handoff/schemas"
 import { listPropertyInspections } from "../inspections/read-service"
 import { propertyInspectionSchema } from "../inspections/schemas"
 import { propertySummarySchema } from "./schemas"
@@ -15,6 +17,7 @@ export const propertyDetailSchema = propertySummarySchema
     inspections: z.array(propertyInspectionSchema),
     visits: z.array(visitSchema),
     attachments: z.array(attachmentSchema),
+    ...propertyHandoffsSchema.shape,
   })
   .meta({ id: "PropertyDetail" })
 
@@ -29,5 +32,6 @@ export async function getPropertyDetail(
     inspections: await listPropertyInspections(context, property.id),
     visits: await listVisits(context, property.id),
     attachments: await listAttachments(context, "property", [property.id]),
+    ...(await getPropertyHandoffs(context, property.id)),
   }
 }

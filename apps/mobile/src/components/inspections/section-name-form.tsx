@@ -8,6 +8,8 @@ type SectionNameFormProps = {
   suggestions: readonly string[]
   initialName?: string
   submitLabel: string
+  /** Returns why a well-formed `name` is refused, such as a duplicate, or null. */
+  getNameError?: (name: string) => string | null
   onSubmit: (name: string) => void
 }
 
@@ -15,6 +17,7 @@ export function SectionNameForm({
   suggestions,
   initialName = "",
   submitLabel,
+  getNameError,
   onSubmit,
 }: SectionNameFormProps): ReactElement {
   const [name, setName] = useState(initialName)
@@ -22,8 +25,9 @@ export function SectionNameForm({
 
   function submitName(): void {
     const result = assemblyNameSchema.safeParse(name)
-    setError(result.error?.issues[0]?.message)
-    if (result.success) onSubmit(result.data)
+    const message = result.success ? getNameError?.(result.data) : result.error.issues[0]?.message
+    setError(message ?? undefined)
+    if (result.success && !message) onSubmit(result.data)
   }
 
   return (

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react"
 import { ScrollView } from "react-native"
 
 import { useLeadMutations } from "../../hooks/leads/use-lead-mutations"
-import { useOpenDirections } from "../../hooks/properties/use-open-directions"
+import { formatDestination, useOpenDirections } from "../../hooks/properties/use-open-directions"
 import { useErrorToast } from "../../hooks/records/use-error-toast"
 import { useSummary } from "../../hooks/sync/use-records"
 import { useAppNavigation } from "../../navigation/hooks"
@@ -46,7 +46,7 @@ export function LeadPropertyTab({ lead }: LeadTabProps): ReactElement {
             <ListRow
               icon="navigation"
               title="Directions"
-              onPress={() => openDirections(property.address)}
+              onPress={() => openDirections(formatDestination(property))}
             />
             <ListRow icon="repeat" title="Change property" onPress={() => setIsPickerOpen(true)} />
             <ListRow

@@ -20,6 +20,8 @@ type RecordPickerProps<Item> = {
   renderRow: (record: Item) => ReactElement
   /** Makes a record of the typed text. It follows the matches, so that they are seen first. */
   addOption: PickerAddOption | undefined
+  /** Other records that the typed text could become, listed before `addOption`. */
+  suggestedOptions?: PickerAddOption[]
   emptyMessage: string
 }
 
@@ -31,6 +33,7 @@ export function RecordPicker<Item extends { id: string }>({
   records,
   renderRow,
   addOption,
+  suggestedOptions = [],
   emptyMessage,
 }: RecordPickerProps<Item>): ReactElement {
   const [isAdding, setIsAdding] = useState(false)
@@ -63,15 +66,18 @@ export function RecordPicker<Item extends { id: string }>({
           )
         }
         footer={
-          addOption && (
-            <ListRow
-              title={addOption.label}
-              subtitle={addOption.description}
-              leading={<IconTile icon="plus" />}
-              disabledReason={isAdding ? "Saving…" : addOption.disabledReason}
-              onPress={() => addRecord(addOption)}
-            />
-          )
+          <>
+            {(addOption ? [...suggestedOptions, addOption] : []).map((option) => (
+              <ListRow
+                key={option.label + option.description}
+                title={option.label}
+                subtitle={option.description}
+                leading={<IconTile icon="plus" />}
+                disabledReason={isAdding ? "Saving…" : option.disabledReason}
+                onPress={() => addRecord(option)}
+              />
+            ))}
+          </>
         }
       />
     </>

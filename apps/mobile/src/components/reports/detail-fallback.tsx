@@ -6,11 +6,11 @@ import { useIsOnline } from "../../hooks/sync/use-sync-engine"
 import { EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup } from "../ui"
 
 type DetailFallbackProps = {
-  title: "Inspection" | "Report"
+  title: "Inspection" | "Scan" | "Report"
   detail: { isLoading: boolean; error: unknown; refetch: () => unknown }
 }
 
-/** The screen of an inspection or a report that is not in the cache. */
+/** The screen of an inspection, a scan or a report that is not in the cache. */
 export function DetailFallback({
   title,
   detail: { isLoading, error, refetch },
@@ -39,7 +39,7 @@ function FindingSkeletons(): ReactElement {
     <SkeletonGroup>
       <Skeleton className="mx-4 mt-4 h-6 w-40" />
       {[0, 1, 2, 3].map((index) => (
-        <View key={index} className="flex-row gap-3 border-b border-border px-4 py-3.5">
+        <View key={index} className="border-border flex-row gap-3 border-b px-4 py-3.5">
           <Skeleton className="size-18" />
           <View className="flex-1 gap-2">
             <Skeleton className="h-4 w-3/4" />

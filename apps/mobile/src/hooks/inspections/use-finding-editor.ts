@@ -1,17 +1,16 @@
-import { type Finding, type FindingFields, findingFieldsSchema } from "@wythe/domain/inspections"
+import { type FindingFields, findingFieldsSchema } from "@wythe/domain/inspections"
 import { useState } from "react"
 
 import { getErrorMessage } from "../../api/errors"
-import type { InspectionActions } from "./use-inspection-actions"
 
 type FieldErrors = Partial<Record<string, string>>
 
-export type FindingEditor = {
-  fields: FindingFields
+export type FindingEditor<Fields = FindingFields> = {
+  fields: Fields
   fieldErrors: FieldErrors
   saveError: string | null
   /** Applies `changes` and saves. With no changes it retries the save. */
-  editFields: (changes: Partial<FindingFields>) => void
+  editFields: (changes: Partial<Fields>) => void
 }
 
 function getFieldErrors(fields: FindingFields): FieldErrors {
@@ -20,16 +19,16 @@ function getFieldErrors(fields: FindingFields): FieldErrors {
 }
 
 /** Saves a finding as it is edited. An invalid field keeps its last saved value until it is corrected. */
-export function useFindingEditor(
-  finding: Finding,
-  saveFindings: InspectionActions["saveFindings"],
-): FindingEditor {
+export function useFindingEditor<Fields extends FindingFields>(
+  finding: Fields,
+  saveFindings: (findings: [Fields]) => Promise<unknown>,
+): FindingEditor<Fields> {
   // Kept over the stored finding, which arrives later and trimmed, so that typing is never reset.
-  const [edits, setEdits] = useState<Partial<FindingFields>>({})
+  const [edits, setEdits] = useState<Partial<Fields>>({})
   const [saveError, setSaveError] = useState<string | null>(null)
   const fields = { ...finding, ...edits }
 
-  function editFields(changes: Partial<FindingFields>): void {
+  function editFields(changes: Partial<Fields>): void {
     const nextEdits = { ...edits, ...changes }
     setEdits(nextEdits)
 

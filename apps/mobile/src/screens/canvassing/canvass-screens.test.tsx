@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native"
 
 import { buildPropertySummary } from "../../../test/builders"
+import { createPickedPhoto } from "../../../test/fakes/fake-photo-picker"
 import { createLeadServer, listRequestBodies } from "../../../test/lead-server"
 import { renderApp } from "../../../test/render-app"
 import { fillField, pressButton, pressControl } from "../../../test/user-actions"
@@ -29,7 +30,7 @@ const expectHouseNumber = (houseNumber) =>
 test("opens from the Leads floating button", async () => {
   await renderApp({ server: createCanvassServer(), url: "/leads" })
 
-  await pressButton("Add a lead")
+  await pressButton("Add lead")
   await pressButton(/^Canvass/)
 
   expect(await screen.findByText("Choose a street")).toBeOnTheScreen()
@@ -140,4 +141,19 @@ test("shows a visit and its note in the property's history", async () => {
 
   expect(await screen.findByText("Canvass visit · Interested")).toBeOnTheScreen()
   expect(screen.getByText("Asked about the chimney")).toBeOnTheScreen()
+})
+
+test("uploads a photo that is taken at the property", async () => {
+  const property = buildPropertySummary()
+  const server = createCanvassServer([property])
+  const app = await renderApp({ server, url: `/properties/${property.id}` })
+  app.services.photoPicker.nextFiles = [createPickedPhoto()]
+
+  await pressButton("Take photo")
+
+  await waitFor(() =>
+    expect(listRequestBodies(server, "POST /api/attachments")).toMatchObject([
+      { ownerType: "property", ownerId: property.id },
+    ]),
+  )
 })

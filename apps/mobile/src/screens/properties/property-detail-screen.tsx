@@ -2,13 +2,15 @@ import { splitAddress } from "@wythe/domain/addresses"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { PropertyPositionRow } from "../../components/map/property-position-row"
 import { LinkedLeads } from "../../components/properties/linked-leads"
 import { PROPERTY_ACTION_TILES } from "../../components/properties/property-action-tiles"
 import { PropertyBadges } from "../../components/properties/property-badges"
 import { PropertyHistory } from "../../components/properties/property-history"
+import { PropertyPhotos } from "../../components/properties/property-photos"
 import { MissingRecordScreen } from "../../components/records/missing-record-screen"
 import { IconButton, PullToRefresh, ScrollScreen } from "../../components/ui"
-import { useOpenDirections } from "../../hooks/properties/use-open-directions"
+import { formatDestination, useOpenDirections } from "../../hooks/properties/use-open-directions"
 import { useDetail } from "../../hooks/sync/use-records"
 import { useSyncEngine } from "../../hooks/sync/use-sync-engine"
 import type { ScreenProps } from "../../navigation/types"
@@ -38,7 +40,7 @@ export function PropertyDetailScreen({
           <IconButton
             icon="navigation"
             accessibilityLabel="Directions"
-            onPress={() => openDirections(property.address)}
+            onPress={() => openDirections(formatDestination(property))}
           />
         </>
       }
@@ -51,8 +53,10 @@ export function PropertyDetailScreen({
           ))}
         </View>
       </View>
+      <PropertyPositionRow property={property} />
       <LinkedLeads propertyId={property.id} />
       <PropertyHistory property={property} status={status} />
+      <PropertyPhotos property={property} />
     </ScrollScreen>
   )
 }

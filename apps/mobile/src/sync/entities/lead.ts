@@ -5,6 +5,15 @@ import { compareByLastActivity, defineListEntity, PREFETCHED_RECORD_COUNT } from
 export const leadEntity = defineListEntity<Schemas["LeadSummary"], Schemas["LeadDetail"]>({
   compareSummaries: compareByLastActivity,
   fetchDetail: (api, id) => readData(api.GET("/api/leads/{id}", { params: { path: { id } } })),
-  buildDetail: (summary, fetched) => ({ activities: [], attachments: [], ...fetched, ...summary }),
+  buildDetail: (summary, fetched) => ({
+    activities: [],
+    attachments: [],
+    texts: [],
+    hasEarlierTexts: false,
+    textOptOut: null,
+    handoff: null,
+    ...fetched,
+    ...summary,
+  }),
   selectPrefetched: (summaries) => summaries.slice(0, PREFETCHED_RECORD_COUNT),
 })

@@ -12,6 +12,8 @@ export const propertyEntity = defineListEntity<
     inspections: [],
     visits: [],
     attachments: [],
+    hasReport: false,
+    reportHandoffs: [],
     ...fetched,
     ...summary,
   }),
