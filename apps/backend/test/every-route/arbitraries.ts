@@ -32,6 +32,7 @@ const PLAUSIBLE_TEXT_BY_FIELD_PATTERN: [RegExp, string][] = [
   [/phone|number/i, "610 555 0123"],
   [/address/i, "77 Elm Street, Media, PA 19063"],
   [/itemCode|^code$/, "II-14"],
+  [/^signature$/, "M20 200L300 40"],
   [/timeZone/, "America/Chicago"],
 ]
 

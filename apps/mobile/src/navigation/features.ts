@@ -5,6 +5,7 @@ import { inspectionRoutes } from "../screens/inspections/routes"
 import { leadRoutes } from "../screens/leads/routes"
 import { moreRoutes } from "../screens/more/routes"
 import { propertyRoutes } from "../screens/properties/routes"
+import { qaRoutes } from "../screens/qa/routes"
 import { reportRoutes } from "../screens/reports/routes"
 import type { FeatureRoutes } from "./types"
 
@@ -13,6 +14,7 @@ export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   // One line per feature.
   leadRoutes,
   propertyRoutes,
+  qaRoutes,
   canvassingRoutes,
   inspectionRoutes,
   reportRoutes,

@@ -27,16 +27,21 @@ export function ReportOverview({ report }: { report: ReportDocument }): ReactEle
         <Text variant="secondary">{joinDetails(locality, report.createdByName)}</Text>
       </View>
       <SyncState id={report.sourceId} />
-      <View className="flex-row gap-2">
-        {SEVERITIES.map((severity) => (
-          <SeverityTile key={severity} severity={severity} count={severityCounts[severity]} />
-        ))}
-      </View>
-      <Text variant="secondary">
-        {highestSeverity
-          ? `${SEVERITY_LABELS[highestSeverity]}: ${SEVERITY_MEANINGS[highestSeverity].toLowerCase()}.`
-          : "No defects recorded."}
-      </Text>
+      {/* A QA record's discrepancies have no severity. */}
+      {report.sourceType !== "qa" && (
+        <>
+          <View className="flex-row gap-2">
+            {SEVERITIES.map((severity) => (
+              <SeverityTile key={severity} severity={severity} count={severityCounts[severity]} />
+            ))}
+          </View>
+          <Text variant="secondary">
+            {highestSeverity
+              ? `${SEVERITY_LABELS[highestSeverity]}: ${SEVERITY_MEANINGS[highestSeverity].toLowerCase()}.`
+              : "No defects recorded."}
+          </Text>
+        </>
+      )}
       {summary ? <Text selectable>{summary}</Text> : null}
     </View>
   )

@@ -58,7 +58,11 @@ export function Banner({
   )
   if (!onPress) return <View className={bannerClassName}>{content}</View>
   return (
-    <PressableScale onPress={() => onPress()} className={bannerClassName}>
+    <PressableScale
+      aria-label={[title, message, actionLabel].filter(Boolean).join(" ")}
+      onPress={() => onPress()}
+      className={bannerClassName}
+    >
       {content}
       {actionLabel ? (
         <Text variant="label" color={color}>

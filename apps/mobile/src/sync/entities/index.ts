@@ -2,12 +2,14 @@ import type { CompanyQuery } from "./define"
 import { inspectionEntity } from "./inspection"
 import { leadEntity } from "./lead"
 import { propertyEntity } from "./property"
+import { qaRecordEntity } from "./qa-record"
 import { reportEntity } from "./report"
 
 /** Keyed by the change feed's `entityType`. Lists load from the cache in this order. */
 export const entities = {
   lead: leadEntity,
   property: propertyEntity,
+  qaRecord: qaRecordEntity,
   inspection: inspectionEntity,
   report: reportEntity,
 }

@@ -4,6 +4,7 @@ import { inspectionOperations } from "./inspection"
 import { leadOperations } from "./lead"
 import { propertyOperations } from "./property"
 import { propertyPhotoOperations } from "./property-photo"
+import { qaOperations } from "./qa"
 
 export const operationDefinitions: OperationDefinition[] = [
   // One line per feature.
@@ -12,4 +13,5 @@ export const operationDefinitions: OperationDefinition[] = [
   ...propertyPhotoOperations,
   ...canvassingOperations,
   ...inspectionOperations,
+  ...qaOperations,
 ]
