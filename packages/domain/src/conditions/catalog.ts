@@ -66,11 +66,19 @@ export function listConditionGroups(assemblyKind: AssemblyKind): ConditionGroup[
   return [GENERAL_CONDITIONS, ...GROUPS_BY_ASSEMBLY_KIND[assemblyKind]]
 }
 
+const ALL_GROUPS = [...new Set(ASSEMBLY_KINDS.flatMap(listConditionGroups))]
+
 /** Every condition of the catalog, once. */
-export const CONDITIONS: readonly Condition[] = [
-  ...new Set(ASSEMBLY_KINDS.flatMap(listConditionGroups)),
-].flatMap((group) => group.conditions)
+export const CONDITIONS: readonly Condition[] = ALL_GROUPS.flatMap((group) => group.conditions)
 
 export function findCondition(code: string | null): Condition | undefined {
   return CONDITIONS.find((condition) => condition.code === code)
+}
+
+/** Returns the slug of the reference article that explains the condition. */
+export function findConditionArticleSlug(code: string | null): string | undefined {
+  const condition = findCondition(code)
+  if (!condition) return undefined
+  const group = ALL_GROUPS.find(({ conditions }) => conditions.includes(condition))
+  return condition.articleSlug ?? group?.articleSlug
 }

@@ -2,6 +2,7 @@ import type { ConditionGroup } from "./types"
 
 export const CHIMNEY_TOP_CONDITIONS: ConditionGroup = {
   title: "Chimney top",
+  articleSlug: "chimneys",
   conditions: [
     {
       code: "crown_fine_crack",
@@ -36,6 +37,7 @@ export const CHIMNEY_TOP_CONDITIONS: ConditionGroup = {
 
 export const CHIMNEY_STACK_CONDITIONS: ConditionGroup = {
   title: "Chimney stack",
+  articleSlug: "chimneys",
   conditions: [
     {
       code: "chimney_failed_flashing",
@@ -77,6 +79,7 @@ export const CHIMNEY_STACK_CONDITIONS: ConditionGroup = {
 
 export const FIREPLACE_CONDITIONS: ConditionGroup = {
   title: "Fireplace",
+  articleSlug: "chimneys",
   conditions: [
     {
       code: "firebox_open_joints",
@@ -97,6 +100,7 @@ export const FIREPLACE_CONDITIONS: ConditionGroup = {
 
 export const LINTEL_CONDITIONS: ConditionGroup = {
   title: "Lintel, shelf angle or arch",
+  articleSlug: "lintels",
   conditions: [
     {
       code: "lintel_surface_rust",
@@ -131,6 +135,7 @@ export const LINTEL_CONDITIONS: ConditionGroup = {
 
 export const COPING_CONDITIONS: ConditionGroup = {
   title: "Sill, coping or parapet",
+  articleSlug: "flashing-and-weeps",
   conditions: [
     {
       code: "coping_open_joints",
@@ -158,6 +163,7 @@ export const COPING_CONDITIONS: ConditionGroup = {
 
 export const STEPS_CONDITIONS: ConditionGroup = {
   title: "Steps, porch or paving",
+  articleSlug: "steps",
   conditions: [
     {
       code: "steps_open_joints",
@@ -199,6 +205,7 @@ export const STEPS_CONDITIONS: ConditionGroup = {
 
 export const PIER_CONDITIONS: ConditionGroup = {
   title: "Pier or column",
+  articleSlug: "cracks",
   conditions: [
     {
       code: "pier_split_by_iron",

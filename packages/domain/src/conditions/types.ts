@@ -4,6 +4,8 @@ import type { Severity } from "./severity"
 export type Condition = {
   /** Stored in findings and reports, so a code is never renamed or reused. */
   code: string
+  /** Default: the `articleSlug` of its group. */
+  articleSlug?: string
   title: string
   /** The suggested severity; null when the condition is not a defect. */
   severity: Severity | null
@@ -12,4 +14,8 @@ export type Condition = {
   quantityUnit: QuantityUnit | null
 }
 
-export type ConditionGroup = { title: string; conditions: readonly Condition[] }
+export type ConditionGroup = {
+  title: string
+  articleSlug?: string
+  conditions: readonly Condition[]
+}

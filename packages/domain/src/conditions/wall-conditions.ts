@@ -2,6 +2,7 @@ import type { ConditionGroup } from "./types"
 
 export const JOINT_CONDITIONS: ConditionGroup = {
   title: "Mortar joints",
+  articleSlug: "repointing",
   conditions: [
     {
       code: "joint_hairline",
@@ -36,6 +37,7 @@ export const JOINT_CONDITIONS: ConditionGroup = {
 
 export const UNIT_CONDITIONS: ConditionGroup = {
   title: "Brick and block",
+  articleSlug: "repointing",
   conditions: [
     {
       code: "unit_chipped",
@@ -70,6 +72,7 @@ export const UNIT_CONDITIONS: ConditionGroup = {
 
 export const SURFACE_CONDITIONS: ConditionGroup = {
   title: "Surface and moisture",
+  articleSlug: "efflorescence-and-cleaning",
   conditions: [
     {
       code: "surface_efflorescence",
@@ -87,6 +90,7 @@ export const SURFACE_CONDITIONS: ConditionGroup = {
     },
     {
       code: "surface_plants",
+      articleSlug: "repointing",
       title: "Plants rooted in joints",
       severity: "moderate",
       repair: "Remove the plants and roots, then repoint.",
@@ -111,6 +115,7 @@ export const SURFACE_CONDITIONS: ConditionGroup = {
 
 export const MOVEMENT_CONDITIONS: ConditionGroup = {
   title: "Cracks and movement",
+  articleSlug: "cracks",
   conditions: [
     {
       code: "crack_fine",
@@ -142,6 +147,7 @@ export const MOVEMENT_CONDITIONS: ConditionGroup = {
     },
     {
       code: "crack_corner",
+      articleSlug: "movement-joints",
       title: "Vertical crack at a corner",
       severity: "moderate",
       repair: "Cut an expansion joint and replace the cracked units.",
@@ -159,6 +165,7 @@ export const MOVEMENT_CONDITIONS: ConditionGroup = {
 
 export const VENEER_CONDITIONS: ConditionGroup = {
   title: "Veneer",
+  articleSlug: "flashing-and-weeps",
   conditions: [
     {
       code: "veneer_blocked_weeps",
@@ -176,6 +183,7 @@ export const VENEER_CONDITIONS: ConditionGroup = {
     },
     {
       code: "veneer_failed_ties",
+      articleSlug: "ties",
       title: "Corroded or missing ties",
       severity: "high",
       repair: "Install retrofit anchors into the backing.",
@@ -183,6 +191,7 @@ export const VENEER_CONDITIONS: ConditionGroup = {
     },
     {
       code: "veneer_failed_sealant",
+      articleSlug: "movement-joints",
       title: "Failed sealant",
       severity: "moderate",
       repair: "Remove the old sealant and reseal over backer rod.",
@@ -193,9 +202,11 @@ export const VENEER_CONDITIONS: ConditionGroup = {
 
 export const FOUNDATION_CONDITIONS: ConditionGroup = {
   title: "Foundation",
+  articleSlug: "cracks",
   conditions: [
     {
       code: "foundation_failed_parging",
+      articleSlug: "mortar-types",
       title: "Failed parging",
       severity: "low",
       repair: "Remove the loose coat and parge again.",
@@ -203,6 +214,7 @@ export const FOUNDATION_CONDITIONS: ConditionGroup = {
     },
     {
       code: "foundation_seepage",
+      articleSlug: "efflorescence-and-cleaning",
       title: "Water seepage",
       severity: "moderate",
       repair: "Improve drainage and waterproof the wall.",
@@ -227,9 +239,11 @@ export const FOUNDATION_CONDITIONS: ConditionGroup = {
 
 export const BLOCK_WALL_CONDITIONS: ConditionGroup = {
   title: "Block wall",
+  articleSlug: "reinforcement",
   conditions: [
     {
       code: "block_shrinkage_crack",
+      articleSlug: "movement-joints",
       title: "Shrinkage crack",
       severity: "low",
       repair: "Seal the crack and add a control joint.",
@@ -237,6 +251,7 @@ export const BLOCK_WALL_CONDITIONS: ConditionGroup = {
     },
     {
       code: "block_missing_grout",
+      articleSlug: "grouting",
       title: "Missing grout or bars",
       severity: "high",
       repair: "Scan the wall, then grout it to an engineer's detail.",
@@ -254,9 +269,11 @@ export const BLOCK_WALL_CONDITIONS: ConditionGroup = {
 
 export const RETAINING_WALL_CONDITIONS: ConditionGroup = {
   title: "Retaining wall",
+  articleSlug: "cracks",
   conditions: [
     {
       code: "retaining_blocked_drains",
+      articleSlug: "flashing-and-weeps",
       title: "Blocked drains",
       severity: "moderate",
       repair: "Clear the drains and restore the drainage behind the wall.",
@@ -264,6 +281,7 @@ export const RETAINING_WALL_CONDITIONS: ConditionGroup = {
     },
     {
       code: "retaining_loose_caps",
+      articleSlug: "mortar-types",
       title: "Loose caps",
       severity: "moderate",
       repair: "Reset the caps in fresh mortar.",
@@ -288,6 +306,7 @@ export const RETAINING_WALL_CONDITIONS: ConditionGroup = {
 
 export const STONE_CONDITIONS: ConditionGroup = {
   title: "Stone and terra cotta",
+  articleSlug: "repointing",
   conditions: [
     {
       code: "stone_scaling",
@@ -298,6 +317,7 @@ export const STONE_CONDITIONS: ConditionGroup = {
     },
     {
       code: "stone_cracked",
+      articleSlug: "cracks",
       title: "Cracked unit",
       severity: "moderate",
       repair: "Pin the unit, or piece in matching stone.",
@@ -305,6 +325,7 @@ export const STONE_CONDITIONS: ConditionGroup = {
     },
     {
       code: "stone_detaching",
+      articleSlug: "ties",
       title: "Hollow or detaching",
       severity: "high",
       repair: "Remove the loose pieces and anchor them again.",
@@ -312,6 +333,7 @@ export const STONE_CONDITIONS: ConditionGroup = {
     },
     {
       code: "stone_detaching_overhead",
+      articleSlug: "ties",
       title: "Detaching overhead",
       severity: "critical",
       repair: "Block off the area below, remove the loose pieces and anchor them again.",

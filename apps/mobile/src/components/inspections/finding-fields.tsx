@@ -1,7 +1,8 @@
-import { findCondition } from "@wythe/domain/conditions"
+import { findCondition, findConditionArticleSlug } from "@wythe/domain/conditions"
 import { type ReactElement, type ReactNode, useState } from "react"
 
 import type { FindingEditor } from "../../hooks/inspections/use-finding-editor"
+import { ArticleLink } from "../library/article-link"
 import { PickerField, Sheet, TextField } from "../ui"
 import { type ConditionFields, ConditionList } from "./condition-list"
 import { LocationField } from "./location-field"
@@ -85,6 +86,7 @@ export function FindingFields({
         error={fieldErrors.notes}
         onChangeText={(notes) => editFields({ notes })}
       />
+      <ArticleLink slug={findConditionArticleSlug(fields.conditionCode)} />
       <Sheet
         isOpen={isCatalogOpen}
         onClose={() => setIsCatalogOpen(false)}

@@ -1,0 +1,33 @@
+import { CONDITIONS, findConditionArticleSlug } from "@wythe/domain/conditions"
+import { CURRENT_QA_TEMPLATE } from "@wythe/domain/qa"
+
+import { ARTICLES, findArticle } from "./catalog"
+import { searchArticles } from "./search"
+
+test("has an article for every QA item", () => {
+  expect(CURRENT_QA_TEMPLATE.items.filter((item) => !findArticle(item.articleSlug))).toEqual([])
+})
+
+test("has an article for every defect in the condition catalog", () => {
+  const defects = CONDITIONS.filter((condition) => condition.severity !== null)
+
+  expect(defects.filter(({ code }) => !findArticle(findConditionArticleSlug(code)))).toEqual([])
+})
+
+test("keeps every table to three columns", () => {
+  const lines = ARTICLES.flatMap((article) => article.body.split("\n"))
+
+  expect(lines.filter((line) => line.split("|").length > 5)).toEqual([])
+})
+
+test("ranks a title match above a body match", () => {
+  const slugs = searchArticles("weeps").map(({ article }) => article.slug)
+
+  expect(slugs).toEqual(["flashing-and-weeps", "lintels"])
+})
+
+test("quotes a matching table row without its markup", () => {
+  expect(searchArticles("drip groove")).toMatchObject([
+    { excerpt: "Drip groove · 1½ in. from the wall" },
+  ])
+})
