@@ -1,8 +1,9 @@
-import type { ReactElement } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { TextInput, View } from "react-native"
 
 import { cn } from "./class-names"
 import { IconButton } from "./icon-button"
+import { Text } from "./text"
 import { FieldError, INPUT_TEXT_CLASS } from "./text-field"
 
 type ComposerProps = {
@@ -15,6 +16,10 @@ type ComposerProps = {
   isBusy?: boolean
   disabled?: boolean
   error?: string
+  /** A short status above the field, such as a length. An error replaces it. */
+  hint?: string
+  /** An IconButton before the field. */
+  leading?: ReactNode
 }
 
 /** A growing text box with a send button. Place it last in a Screen's body, under its list. */
@@ -24,12 +29,20 @@ export function Composer({
   isBusy,
   disabled = false,
   error,
+  hint,
+  leading,
   ...inputProps
 }: ComposerProps): ReactElement {
   return (
     <View className="gap-2 border-t border-border bg-background px-4 py-3">
       {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <Text variant="caption" className="text-right">
+          {hint}
+        </Text>
+      ) : null}
       <View className="flex-row items-end gap-2">
+        {leading ? <View className="pb-1">{leading}</View> : null}
         <TextInput
           multiline
           aria-label={inputProps.placeholder}
