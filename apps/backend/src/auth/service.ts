@@ -54,7 +54,12 @@ export async function insertUser(
   passwordHash: string,
 ): Promise<Member> {
   const id = randomUUID()
-  await transaction.insert(users).values({ ...user, id, emailVerified: true })
+  const { rowCount } = await transaction
+    .insert(users)
+    .values({ ...user, id, emailVerified: true })
+    .onConflictDoNothing()
+  // Another company's invitation to the same address was accepted at the same moment.
+  if (rowCount === 0) throw new ApiError("already_in_company")
   await transaction
     .insert(credentials)
     .values({ id, userId: id, accountId: id, providerId: "credential", password: passwordHash })

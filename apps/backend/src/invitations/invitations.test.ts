@@ -178,6 +178,18 @@ describe("POST /invitations/accept", () => {
     expect(responses.filter(({ status }) => status === 200)).toHaveLength(1)
   })
 
+  test("joins one of two companies whose links are used at once", async () => {
+    const { email, token } = await invite(await createAuthenticatedClient("admin"))
+    const otherInvitation = await invite(await createAuthenticatedClient("admin"), email)
+
+    const responses = await Promise.all([
+      acceptInvitation(token),
+      acceptInvitation(otherInvitation.token),
+    ])
+
+    expect(new Set(responses.map(({ status }) => status))).toEqual(new Set([200, 409]))
+  })
+
   test("refuses an expired link", async () => {
     const admin = await createAuthenticatedClient("admin")
     const { id, token } = await invite(admin)
