@@ -1,4 +1,4 @@
-import { expect, signInWithPassword, test } from "./support"
+import { expect, getServerEnvironment, signInWithPassword, test } from "./support"
 import { buyCrewPlan, setStoreMode } from "./support/accounts"
 
 test.use({ role: "admin" })
@@ -95,4 +95,14 @@ test("the operator's return link activates its receipt, which leaves the address
 
   await expect(page.getByRole("heading", { name: "Pro plan" })).toBeVisible()
   await expect(page).toHaveURL("/more/subscription")
+})
+
+test("the console's form sets a company's plan", async ({ page, api, company }) => {
+  await page.goto(`${getServerEnvironment().consoleUrl}/store`)
+
+  await page.getByRole("combobox", { name: /^Company/ }).selectOption(company.companyId)
+  await page.getByRole("combobox", { name: /^Plan/ }).selectOption("pro")
+  await page.getByRole("button", { name: "Set plan" }).click()
+
+  await expect.poll(async () => (await api.get("/subscription")).scanPhotoLimit).toBe(50)
 })
