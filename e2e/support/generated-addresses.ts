@@ -3,6 +3,8 @@ import { createRequire } from "node:module"
 import path from "node:path"
 import { gunzipSync, gzipSync } from "node:zlib"
 
+import { createNameKey } from "@wythe/domain/addresses"
+
 import { BACKEND_DIRECTORY } from "./geo"
 
 type PostalArea = {
@@ -47,14 +49,15 @@ export async function writeGeneratedAddresses(
 
   const lines = ["LON,LAT,NUMBER,STREET,UNIT,CITY,DISTRICT,REGION,POSTCODE,ID,HASH"]
   for (const area of areas) {
-    const streets = new Set<string>()
-    while (streets.size < STREETS_PER_POSTAL_CODE)
-      streets.add(
+    const streets = new Map<string, string>()
+    while (streets.size < STREETS_PER_POSTAL_CODE) {
+      const street =
         getRandom(4) === 0
           ? `${pickItem(COMMON_NAMES)} ${pickItem(STREET_TYPES)}`
-          : pickItem(realStreets),
-      )
-    for (const street of streets) {
+          : pickItem(realStreets)
+      streets.set(createNameKey(street), street)
+    }
+    for (const street of streets.values()) {
       const [lng, lat] = [area.longitude, area.latitude].map(
         (degrees) => degrees + (getRandom(400) - 200) / 10_000,
       )

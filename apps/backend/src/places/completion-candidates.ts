@@ -1,7 +1,7 @@
 import { capitalizeName, isStreetType } from "@wythe/domain/addresses"
 
 import { type Candidate, createPlace } from "./candidate"
-import { calculateWordCost, COSTS } from "./match-cost"
+import { calculateSpellingCost, calculateWordCost, COSTS } from "./match-cost"
 import type { PostalArea, PostalIndex, Town } from "./postal-codes"
 import type { PlaceQuery } from "./query"
 import { measureKilometersFrom, type ServiceArea } from "./service-area"
@@ -11,13 +11,16 @@ const MAX_AREA_COUNT = 6
 const MAX_DEFAULT_AREA_COUNT = 3
 const MIN_TOWN_PREFIX_LENGTH = 2
 
-function calculateTownCost({ cityWords }: PlaceQuery, townKey: string): number {
-  const townWords = townKey.split(" ")
+function calculateTownCost(
+  { cityWords }: PlaceQuery,
+  townWords: string[],
+  calculateCost: typeof calculateWordCost,
+): number {
   const isComplete = !cityWords.at(-1)?.isPrefix
   if (cityWords.length > townWords.length || (isComplete && cityWords.length < townWords.length))
     return Infinity
   return cityWords.reduce(
-    (cost, typed, index) => cost + calculateWordCost(typed, townWords[index] ?? ""),
+    (cost, typed, index) => cost + calculateCost(typed, townWords[index] ?? ""),
     cityWords.length < townWords.length ? COSTS.prefix : 0,
   )
 }
@@ -32,11 +35,12 @@ function listMatchingTowns(
   const towns = (postalIndex.townsByInitial.get(initial) ?? []).filter((town) =>
     town.state.startsWith(query.statePrefix),
   )
-  const matches = towns
-    .map((town) => ({ town, cost: calculateTownCost(query, town.key) }))
-    .filter(({ cost }) => cost < Infinity)
-  const correctMatches = matches.filter(({ cost }) => cost < COSTS.typo)
-  return (correctMatches.length > 0 ? correctMatches : matches)
+  const listMatches = (calculateCost: typeof calculateWordCost): { town: Town; cost: number }[] =>
+    towns
+      .map((town) => ({ town, cost: calculateTownCost(query, town.words, calculateCost) }))
+      .filter(({ cost }) => cost < Infinity)
+  const correctMatches = listMatches(calculateSpellingCost)
+  return (correctMatches.length > 0 ? correctMatches : listMatches(calculateWordCost))
     .map(({ town, cost }) => ({
       town,
       rank:

@@ -44,14 +44,21 @@ function isTypoOf(typed: string, expected: string): boolean {
   return editCount === 1 || (editCount === 2 && allowsTwo)
 }
 
-/** Returns Infinity when `typed` is not a way to write `word`. */
-export function calculateWordCost(typed: QueryWord, word: string): number {
-  const { text, isPrefix } = typed
+/** Returns Infinity unless `typed` is a correct way to write or begin `word`. */
+export function calculateSpellingCost({ text, isPrefix }: QueryWord, word: string): number {
   const spellings = listSpellings(word)
   if (spellings.includes(text)) return 0
-  if (isPrefix && spellings.some((spelling) => spelling.startsWith(text))) return COSTS.prefix
-  if (!canHoldTypo(text)) return Infinity
-  if (spellings.some((spelling) => isTypoOf(text, spelling))) return COSTS.typo
+  return isPrefix && spellings.some((spelling) => spelling.startsWith(text))
+    ? COSTS.prefix
+    : Infinity
+}
+
+/** Like `calculateSpellingCost`, and also allows a typo. */
+export function calculateWordCost(typed: QueryWord, word: string): number {
+  const { text } = typed
+  const spellingCost = calculateSpellingCost(typed, word)
+  if (spellingCost < Infinity || !canHoldTypo(typed)) return spellingCost
+  if (listSpellings(word).some((spelling) => isTypoOf(text, spelling))) return COSTS.typo
   const isMistypedPrefix =
     canHoldTypoAsPrefix(typed) &&
     [0, 1].some((extraLength) => isTypoOf(text, word.slice(0, text.length + extraLength)))
@@ -95,7 +102,7 @@ export function calculateStreetCost(
   let cost = calculateRegionCost(query, known)
   for (const [index, typed] of query.streetWords.entries()) {
     const wordCost = consumeWord(typed, index, words)
-    const isOptional = !isDistinctive(typed.text) || (index > 0 && typed.text.length <= 2)
+    const isOptional = !isDistinctive(typed.text) || typed.text.length <= 2
     cost += wordCost === Infinity && isOptional ? COSTS.otherStreetType : wordCost
   }
   const untypedWordCount = words.slice(0, streetWordCount).filter(Boolean).length

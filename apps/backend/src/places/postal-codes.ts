@@ -10,7 +10,7 @@ import {
 /** A ZIP code with its postal town and centroid. */
 export type PostalArea = Locality & Coordinates
 
-export type Town = Coordinates & { key: string; state: string; areas: PostalArea[] }
+export type Town = Coordinates & { words: string[]; state: string; areas: PostalArea[] }
 
 export type PostalIndex = {
   areasByCode: Map<string, PostalArea>
@@ -54,15 +54,16 @@ async function buildPostalIndex(): Promise<PostalIndex> {
     townsByInitial: new Map(),
   }
   for (const [stateAndCity, townAreas] of areasByTown) {
+    const key = createNameKey(stateAndCity.slice(2))
     const town = {
-      key: createNameKey(stateAndCity.slice(2)),
+      words: key.split(" "),
       state: stateAndCity.slice(0, 2),
       areas: townAreas,
       lat: calculateMean(townAreas.map((area) => area.lat)),
       lng: calculateMean(townAreas.map((area) => area.lng)),
     }
-    appendToGroup(index.townsByKey, town.key, town)
-    appendToGroup(index.townsByInitial, town.key.charAt(0), town)
+    appendToGroup(index.townsByKey, key, town)
+    appendToGroup(index.townsByInitial, key.charAt(0), town)
   }
   return index
 }

@@ -52,12 +52,16 @@ function rankPlaces(candidates: Candidate[], serviceArea: ServiceArea): Place[] 
   return places
 }
 
-function isKnownInTown(candidates: Candidate[], { address }: Place): boolean {
-  const parts = { ...parseAddress(address), postalCode: "" }
-  return candidates.some(
-    ({ place, cost }) =>
-      cost < COSTS.completion && isSameBuilding(parseAddress(place.address), parts),
-  )
+/** A street that is known in a town is not guessed into that town's other ZIP codes. */
+function omitKnownStreets(completions: Candidate[], knownCandidates: Candidate[]): Candidate[] {
+  if (completions.length === 0) return []
+  const knownAddresses = knownCandidates
+    .filter(({ cost }) => cost < COSTS.completion)
+    .map(({ place }) => parseAddress(place.address))
+  return completions.filter(({ place }) => {
+    const parts = { ...parseAddress(place.address), postalCode: "" }
+    return !knownAddresses.some((known) => isSameBuilding(known, parts))
+  })
 }
 
 /** Moves a house that is only known to be on its street to where its neighbors put it. */
@@ -79,10 +83,13 @@ export async function searchPlaces(context: CompanyContext, text: string): Promi
     ...(await listCompanyCandidates(context, query)),
     ...(await listImportedCandidates(context, query, center)),
   ]
-  // A street that is known in a town is not guessed into that town's other ZIP codes.
-  const completions = listCompletionCandidates(query, typedAreas, serviceArea).filter(
-    ({ place }) => query.postalCodePrefix || !isKnownInTown(knownCandidates, place),
+  const completions = listCompletionCandidates(query, typedAreas, serviceArea)
+  const [bestPlace, ...otherPlaces] = rankPlaces(
+    [
+      ...knownCandidates,
+      ...(query.postalCodePrefix ? completions : omitKnownStreets(completions, knownCandidates)),
+    ],
+    serviceArea,
   )
-  const [bestPlace, ...otherPlaces] = rankPlaces([...knownCandidates, ...completions], serviceArea)
   return bestPlace ? [await refinePosition(context, bestPlace), ...otherPlaces] : []
 }

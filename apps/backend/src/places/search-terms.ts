@@ -4,7 +4,7 @@ import { isDirection, isStreetType, listSpellings, splitWords } from "@wythe/dom
 // letter become equal once at most one letter is deleted from each. A street is indexed under those
 // variants too, marked so that they never match a correctly typed word.
 const VARIANT_MARK = "~"
-const MIN_TYPO_WORD_LENGTH = 3
+const MIN_VARIED_WORD_LENGTH = 3
 const MIN_TYPO_PREFIX_LENGTH = 5
 const MAX_TERM_LENGTH = 30
 
@@ -16,9 +16,12 @@ export function isDistinctive(word: string): boolean {
   return !isStreetType(word) && !isDirection(word)
 }
 
-/** "5th" is not a typo of "6th". */
-export function canHoldTypo(word: string): boolean {
-  return word.length >= MIN_TYPO_WORD_LENGTH && !/^\d+(?:st|nd|rd|th)?$/.test(word)
+/** "5th" is not a typo of "6th", and two letters that are still being typed are no typo yet. */
+export function canHoldTypo({ text, isPrefix }: QueryWord): boolean {
+  if (/^\d+(?:st|nd|rd|th)?$/.test(text)) return false
+  return (
+    text.length >= MIN_VARIED_WORD_LENGTH || (text.length === 2 && !isPrefix && isDistinctive(text))
+  )
 }
 
 export function canHoldTypoAsPrefix({ text, isPrefix }: QueryWord): boolean {
@@ -26,7 +29,7 @@ export function canHoldTypoAsPrefix({ text, isPrefix }: QueryWord): boolean {
 }
 
 function listVariants(word: string): string[] {
-  if (!canHoldTypo(word)) return []
+  if (word.length < MIN_VARIED_WORD_LENGTH) return [VARIANT_MARK + word]
   const letters = Array.from(word).slice(0, MAX_TERM_LENGTH)
   const deletions = letters.map((_letter, index) => letters.toSpliced(index, 1).join(""))
   return [letters.join(""), ...deletions].map((variant) => VARIANT_MARK + variant)
@@ -49,7 +52,9 @@ export function createSearchTerms(street: string): string {
 }
 
 function createTypoQuery(word: QueryWord): string {
-  const variants = listVariants(word.text).map((term) => quoteTerm(term, canHoldTypoAsPrefix(word)))
+  const variants = (canHoldTypo(word) ? listVariants(word.text) : []).map((term) =>
+    quoteTerm(term, canHoldTypoAsPrefix(word)),
+  )
   return `(${[quoteTerm(word.text, word.isPrefix), ...variants].join(" | ")})`
 }
 
@@ -66,6 +71,6 @@ export function listTermQueries(streetWords: QueryWord[]): string[] {
   // A prefix of one or two letters alone would match most streets.
   const leadingWords = words
     .slice(0, 2)
-    .filter((word, index) => index === 0 || canHoldTypo(word.text))
+    .filter((word, index) => index === 0 || !word.isPrefix || canHoldTypo(word))
   return [...new Set([exactQuery, typoQuery, leadingWords.map(createTypoQuery).join(" | ")])]
 }

@@ -79,7 +79,7 @@ export function findByAddress<Item extends { address: string }>(
 /** Returns true when the two differ at most in their unit, or in how much of the locality they name. */
 export function isSameBuilding(first: AddressParts, second: AddressParts): boolean {
   return (
-    createDoorKey({ ...first, unit: "" }) === createDoorKey({ ...second, unit: "" }) &&
-    areLocalitiesCompatible(first, second)
+    areLocalitiesCompatible(first, second) &&
+    createDoorKey({ ...first, unit: "" }) === createDoorKey({ ...second, unit: "" })
   )
 }
