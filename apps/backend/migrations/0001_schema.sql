@@ -453,6 +453,64 @@ CREATE TABLE "reports" (
 );
 --> statement-breakpoint
 ALTER TABLE "reports" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "scan_findings" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"scan_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"section_id" uuid NOT NULL,
+	"is_suggestion" boolean DEFAULT false NOT NULL,
+	"review_status" text NOT NULL,
+	"title" text NOT NULL,
+	"condition_code" text,
+	"severity" text,
+	"crack_width_inches" double precision,
+	"location" text NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"repair" text DEFAULT '' NOT NULL,
+	"quantity" double precision,
+	"quantity_unit" text,
+	"photos" jsonb NOT NULL,
+	"sort_order" bigint GENERATED ALWAYS AS IDENTITY (sequence name "scan_findings_sort_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "scan_findings_company_id_scan_id_id_pk" PRIMARY KEY("company_id","scan_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "scan_findings" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "scan_photo_analyses" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"scan_id" uuid NOT NULL,
+	"attachment_id" uuid NOT NULL,
+	"status" text NOT NULL,
+	"message" text,
+	CONSTRAINT "scan_photo_analyses_company_id_scan_id_attachment_id_pk" PRIMARY KEY("company_id","scan_id","attachment_id")
+);
+--> statement-breakpoint
+ALTER TABLE "scan_photo_analyses" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "scan_sections" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"scan_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"assembly_kind" text NOT NULL,
+	"sort_order" bigint GENERATED ALWAYS AS IDENTITY (sequence name "scan_sections_sort_order_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "scan_sections_company_id_scan_id_id_pk" PRIMARY KEY("company_id","scan_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "scan_sections" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "scans" (
+	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"property_id" uuid NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"submitted_at" timestamp(3) with time zone,
+	"report_id" uuid,
+	"completed_at" timestamp(3) with time zone,
+	"created_by" text,
+	"created_by_name" text,
+	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "scans_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "scans" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "record_aliases" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"alias_id" uuid NOT NULL,
@@ -598,6 +656,15 @@ ALTER TABLE "qa_snapshots" ADD CONSTRAINT "qa_snapshots_company_id_companies_id_
 ALTER TABLE "qa_snapshots" ADD CONSTRAINT "qa_snapshots_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_property_fk" FOREIGN KEY ("company_id","property_id") REFERENCES "public"."properties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_findings" ADD CONSTRAINT "scan_findings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_findings" ADD CONSTRAINT "scan_findings_section_fk" FOREIGN KEY ("company_id","scan_id","section_id") REFERENCES "public"."scan_sections"("company_id","scan_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_photo_analyses" ADD CONSTRAINT "scan_photo_analyses_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_photo_analyses" ADD CONSTRAINT "scan_photo_analyses_scan_fk" FOREIGN KEY ("company_id","scan_id") REFERENCES "public"."scans"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_sections" ADD CONSTRAINT "scan_sections_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scan_sections" ADD CONSTRAINT "scan_sections_scan_fk" FOREIGN KEY ("company_id","scan_id") REFERENCES "public"."scans"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_property_fk" FOREIGN KEY ("company_id","property_id") REFERENCES "public"."properties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_report_fk" FOREIGN KEY ("company_id","report_id") REFERENCES "public"."reports"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_aliases" ADD CONSTRAINT "record_aliases_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_changes" ADD CONSTRAINT "sync_changes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sync_counters" ADD CONSTRAINT "sync_counters_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -630,6 +697,7 @@ CREATE INDEX "properties_by_street" ON "properties" USING btree ("company_id","s
 CREATE INDEX "properties_by_house_number" ON "properties" USING btree ("company_id","house_number_value");--> statement-breakpoint
 CREATE INDEX "qa_records_company_id_property_id_index" ON "qa_records" USING btree ("company_id","property_id");--> statement-breakpoint
 CREATE INDEX "reports_company_id_property_id_index" ON "reports" USING btree ("company_id","property_id");--> statement-breakpoint
+CREATE INDEX "scans_company_id_property_id_index" ON "scans" USING btree ("company_id","property_id");--> statement-breakpoint
 CREATE INDEX "sync_changes_company_id_version_index" ON "sync_changes" USING btree ("company_id","version");--> statement-breakpoint
 CREATE INDEX "texts_by_lead" ON "texts" USING btree ("company_id","lead_id","sort_order");--> statement-breakpoint
 CREATE INDEX "texts_unanswered" ON "texts" USING btree ("queued_at") WHERE status = 'queued' and provider_id is null;--> statement-breakpoint
@@ -662,6 +730,10 @@ CREATE POLICY "company_isolation" ON "qa_resolutions" AS PERMISSIVE FOR ALL TO "
 CREATE POLICY "company_isolation" ON "qa_reviewers" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "qa_snapshots" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "reports" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "scan_findings" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "scan_photo_analyses" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "scan_sections" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "scans" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "record_aliases" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "sync_changes" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "sync_counters" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint

@@ -2,6 +2,7 @@ export const ATTACHMENT_OWNER_TYPES = [
   "lead",
   "property",
   "inspection",
+  "scan",
   "qaRecord",
   "company",
 ] as const

@@ -2,6 +2,7 @@ import type { AttachmentOwnerType } from "@wythe/domain/attachments"
 
 import { companyLogoOwner } from "../../companies/logo-owner"
 import { qaRecordOwner } from "../../qa/attachment-owner"
+import { scanOwner } from "../../scans/attachment-owner"
 import { inspectionOwner } from "./inspection"
 import { leadOwner } from "./lead"
 import { propertyOwner } from "./property"
@@ -11,6 +12,7 @@ export const attachmentOwners: Record<AttachmentOwnerType, AttachmentOwner> = {
   lead: leadOwner,
   property: propertyOwner,
   inspection: inspectionOwner,
+  scan: scanOwner,
   qaRecord: qaRecordOwner,
   company: companyLogoOwner,
 }
