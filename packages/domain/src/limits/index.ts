@@ -1,5 +1,4 @@
-import type { Severity } from "../conditions"
-import { INCHES_PER_FOOT as FOOT, MILLIMETERS_PER_INCH } from "../measurements"
+import { INCHES_PER_FOOT as FOOT } from "../measurements"
 
 /** Both ends are included. Lengths are in inches and temperatures in °F, unless a name says otherwise. */
 export type Limit = { readonly min?: number; readonly max?: number }
@@ -118,23 +117,3 @@ export const CRACK_WIDTH_LIMITS_MM = {
   wide: { max: 15 },
   severe: { max: 25 },
 } as const
-
-export type CrackCategory = { category: number; severity: Severity; action: string }
-
-/** BRE Digest 251, which ranks ease of repair in low-rise houses. The severities are Wythe's. */
-export const CRACK_CATEGORIES = [
-  { category: 0, maxMillimeters: 0.1, severity: "low", action: "No action" },
-  { category: 1, maxMillimeters: 1, severity: "low", action: "Cosmetic" },
-  { category: 2, maxMillimeters: 5, severity: "moderate", action: "Fill or repoint" },
-  { category: 3, maxMillimeters: 15, severity: "high", action: "Open up and patch" },
-  { category: 4, maxMillimeters: 25, severity: "critical", action: "Rebuild sections" },
-  { category: 5, maxMillimeters: Infinity, severity: "critical", action: "Structural repair" },
-] as const
-
-export function getCrackCategory(widthInches: number): CrackCategory {
-  const millimeters = widthInches * MILLIMETERS_PER_INCH
-  return (
-    CRACK_CATEGORIES.find(({ maxMillimeters: max }) => isWithinLimit(millimeters, { max })) ??
-    CRACK_CATEGORIES[5]
-  )
-}

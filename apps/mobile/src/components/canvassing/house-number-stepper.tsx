@@ -25,11 +25,12 @@ export function HouseNumberStepper({ position, onChange }: HouseNumberStepperPro
   const placeholderColor = useThemeColor("muted-foreground")
 
   function renderStepButton(step: number): ReactElement {
+    const label = step > 0 ? `+${step}` : `−${-step}`
     return (
       <PressableScale
-        aria-label={step > 0 ? "Two numbers up" : "Two numbers down"}
+        aria-label={`Step ${label}`}
         className={cn(
-          "bg-muted size-18 items-center justify-center rounded-full border-2",
+          "size-18 items-center justify-center rounded-full border-2 bg-muted",
           step === position.step ? "border-foreground" : "border-muted",
         )}
         onPress={() => {
@@ -37,7 +38,7 @@ export function HouseNumberStepper({ position, onChange }: HouseNumberStepperPro
           onChange({ ...position, step, houseNumber: stepHouseNumber(position.houseNumber, step) })
         }}
       >
-        <Text variant="heading">{step > 0 ? `+${step}` : `−${-step}`}</Text>
+        <Text variant="heading">{label}</Text>
       </PressableScale>
     )
   }
@@ -60,7 +61,7 @@ export function HouseNumberStepper({ position, onChange }: HouseNumberStepperPro
         maxLength={10}
         maxFontSizeMultiplier={1.2}
         className={cn(
-          "text-foreground h-20 min-w-0 flex-1 rounded-lg text-center font-bold",
+          "h-20 min-w-0 flex-1 rounded-lg text-center font-bold text-foreground",
           position.houseNumber.length > 4 ? "text-[36px]" : "text-[56px]",
         )}
       />

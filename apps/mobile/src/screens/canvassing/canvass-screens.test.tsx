@@ -52,7 +52,7 @@ test("saves the property and the visit with one tap", async () => {
 
 test("moves on in the direction of the last step", async () => {
   await startAtDoor("418")
-  await pressButton("Two numbers down")
+  await pressButton("Step −2")
 
   await pressButton("No answer")
 
