@@ -42,6 +42,7 @@ export function createLeadServer({ leads = [], properties = [], activities = [] 
   server.handle("GET /api/properties/:id", ({ params }) => ({
     ...records.get(params.id),
     inspections: [],
+    scans: [],
   }))
   server.handle("POST /api/properties", ({ body }) =>
     saveRecord("property", buildPropertySummary(body)),

@@ -4,6 +4,7 @@ import { seedInvitations } from "./invitations"
 import { seedLeads } from "./leads"
 import { seedProperties } from "./properties"
 import { seedQaRecords } from "./qa"
+import { seedScans } from "./scans"
 import type { SeedContext } from "./seed-context"
 import { grantPlan } from "./subscription"
 import { seedHandoff, seedTexts } from "./texts"
@@ -19,5 +20,6 @@ export async function seedSampleRecords(seed: SeedContext): Promise<void> {
   await seedTexts(seed, leadIds)
   await seedHandoff(seed, leadIds)
   await seedInspections(seed, propertyIds)
+  await seedScans(seed, propertyIds)
   await seedQaRecords(seed, propertyIds)
 }

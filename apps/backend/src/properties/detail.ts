@@ -9,6 +9,7 @@ import { getPropertyHandoffs } from "../handoff/read-service"
 import { propertyHandoffsSchema } from "../handoff/schemas"
 import { listPropertyInspections } from "../inspections/read-service"
 import { propertyInspectionSchema } from "../inspections/schemas"
+import { listPropertyScans, scanSummarySchema } from "../scans/summaries"
 import { propertySummarySchema } from "./schemas"
 import { getProperty } from "./service"
 
@@ -16,6 +17,7 @@ export const propertyDetailSchema = propertySummarySchema
   .extend({
     inspections: z.array(propertyInspectionSchema),
     visits: z.array(visitSchema),
+    scans: z.array(scanSummarySchema),
     attachments: z.array(attachmentSchema),
     ...propertyHandoffsSchema.shape,
   })
@@ -31,6 +33,7 @@ export async function getPropertyDetail(
     ...property,
     inspections: await listPropertyInspections(context, property.id),
     visits: await listVisits(context, property.id),
+    scans: await listPropertyScans(context, property.id),
     attachments: await listAttachments(context, "property", [property.id]),
     ...(await getPropertyHandoffs(context, property.id)),
   }

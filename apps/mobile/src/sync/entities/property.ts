@@ -10,6 +10,7 @@ export const propertyEntity = defineListEntity<
   fetchDetail: (api, id) => readData(api.GET("/api/properties/{id}", { params: { path: { id } } })),
   buildDetail: (summary, fetched) => ({
     inspections: [],
+    scans: [],
     visits: [],
     attachments: [],
     hasReport: false,
