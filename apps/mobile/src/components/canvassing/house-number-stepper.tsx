@@ -48,7 +48,7 @@ export function HouseNumberStepper({ position, onChange }: HouseNumberStepperPro
       {renderStepButton(-DOOR_STEP)}
       <TextInput
         aria-label="House number"
-        placeholder="No."
+        placeholder="#"
         placeholderTextColor={placeholderColor}
         value={position.houseNumber}
         onChangeText={(houseNumber) => onChange({ ...position, houseNumber })}

@@ -31,7 +31,7 @@ export function StreetMode({ position, onMove, onChangeStreet }: StreetModeProps
         <IconButton icon="map" accessibilityLabel="Change street" onPress={onChangeStreet} />
       }
     >
-      <View className="gap-1">
+      <View className="-mb-3">
         <HouseNumberStepper position={position} onChange={onMove} />
         <DoorStatus door={door} />
       </View>

@@ -16,7 +16,7 @@ export function TodaysDoors({ doors }: { doors: Schemas["PropertySummary"][] }):
   const navigation = useAppNavigation()
   return (
     <ListSection title="Today" className="-mx-4 -mt-4">
-      <View className="flex-row gap-1 px-2 pb-2">
+      <View className="flex-row flex-wrap justify-between gap-2 px-4 pb-2">
         {VISIT_OUTCOMES.map((outcome) => {
           const doorCount = doors.filter((door) => door.lastVisitOutcome === outcome).length
           return (
@@ -25,7 +25,7 @@ export function TodaysDoors({ doors }: { doors: Schemas["PropertySummary"][] }):
               accessible
               role="group"
               aria-label={`${VISIT_OUTCOME_LABELS[outcome]}: ${doorCount} today`}
-              className="flex-1 items-center"
+              className="items-center"
             >
               <Text variant="heading">{doorCount}</Text>
               <Text variant="caption" className="text-center">

@@ -44,6 +44,7 @@ export function VisitForm({ door, draftName, onSaved, onUndone }: VisitFormProps
     clearNote()
     showToast({
       message: `${splitAddress(door.address).street} saved`,
+      isDocked: true,
       action: { label: "Undo", onPress: () => void undoVisit(undo).catch(showError) },
     })
     onSaved()

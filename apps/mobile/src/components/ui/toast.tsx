@@ -11,10 +11,13 @@ const SHORT_DURATION_MS = 3000
 const LONG_DURATION_MS = 7000
 /** Clears the tab bar and a screen's bottom action bar. */
 const BOTTOM_OFFSET = 92
+const DOCKED_BOTTOM_OFFSET = 8
 
 export type Toast = {
   message: string
   isError?: boolean
+  /** Shows the toast at the bottom edge, on a screen that has no bar there. */
+  isDocked?: boolean
   action?: { label: string; onPress: () => void }
 }
 
@@ -48,7 +51,10 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
         offset={{ opened: insets.bottom }}
         role="status"
         pointerEvents={toast?.action ? "box-none" : "none"}
-        style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        style={[
+          styles.container,
+          { bottom: insets.bottom + (toast?.isDocked ? DOCKED_BOTTOM_OFFSET : BOTTOM_OFFSET) },
+        ]}
       >
         {toast && <ToastBar {...toast} onDismiss={() => setToast(null)} />}
       </KeyboardStickyView>
