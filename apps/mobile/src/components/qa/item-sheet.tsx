@@ -12,6 +12,7 @@ import { View } from "react-native"
 import { getErrorMessage } from "../../api/errors"
 import { useItemEditor } from "../../hooks/qa/use-item-editor"
 import type { QaWorkspace } from "../../hooks/qa/use-qa-workspace"
+import { findArticle } from "../../library/catalog"
 import { useAppNavigation } from "../../navigation/hooks"
 import {
   Banner,
@@ -40,6 +41,7 @@ export function ItemSheet({ workspace, item }: ItemSheetProps): ReactElement {
   const [error, setError] = useState<string>()
   const afterCloseRef = useRef<() => void>(undefined)
   const { proposedResult } = editor
+  const article = findArticle(item.articleSlug)
 
   async function saveAndClose(result?: QaResult | null, afterClose?: () => void): Promise<void> {
     if (editor.isMeasurementInvalid && !(await confirm(DISCARD_CONFIRMATION))) return
@@ -84,7 +86,22 @@ export function ItemSheet({ workspace, item }: ItemSheetProps): ReactElement {
       footer={canEdit ? footer : undefined}
     >
       <View className="gap-4 px-4 pb-2">
-        <Text color="muted-foreground">{item.hint}</Text>
+        <View className="items-start">
+          <Text color="muted-foreground">{item.hint}</Text>
+          {article && (
+            <Button
+              variant="link"
+              icon="book-open"
+              label={`Read: ${article.title}`}
+              className="-mb-3"
+              onPress={() =>
+                void saveAndClose(undefined, () =>
+                  navigation.navigate("Article", { slug: article.slug }),
+                )
+              }
+            />
+          )}
+        </View>
         {error ? <Banner tone="destructive" title={error} /> : null}
         {canEdit && item.measure && (
           <MeasurementField

@@ -56,7 +56,7 @@ const PartTab = memo(function PartTab({
     <PressableScale
       role="tab"
       aria-selected={isSelected}
-      aria-label={`Part ${part}, ${QA_PART_TITLES[part]}, ${answeredCount} of ${itemCount}`}
+      aria-label={`Part ${part}, ${answeredCount}/${itemCount} answered, ${QA_PART_TITLES[part]}`}
       onPress={() => {
         playSelectionHaptic()
         onSelect(part)

@@ -1,8 +1,10 @@
 import { fireEvent, screen, waitFor, within } from "@testing-library/react-native"
+import { CURRENT_QA_TEMPLATE } from "@wythe/domain/qa"
 
 import { buildAnswer, createQaServer } from "../../../test/qa-server"
 import { renderApp } from "../../../test/render-app"
 import { fillField, pressButton, pressControl } from "../../../test/user-actions"
+import { findArticle } from "../../library/catalog"
 
 async function renderRecord(fields = {}, options = {}) {
   const context = createQaServer(fields)
@@ -232,6 +234,20 @@ describe("item sheet", () => {
     await pressButton("Increase")
 
     expect(screen.getByDisplayValue("13/16 in.")).toBeOnTheScreen()
+  })
+
+  test("opens the reference article behind a hint", async () => {
+    await openHeadJoints()
+
+    await pressButton(/^Read: /)
+
+    expect(await screen.findByText(/Project documents and local code govern/)).toBeOnTheScreen()
+  })
+
+  test("has an article for every slug in the checklist", () => {
+    const slugs = CURRENT_QA_TEMPLATE.items.flatMap((item) => item.articleSlug ?? [])
+
+    expect(slugs.filter((slug) => !findArticle(slug))).toEqual([])
   })
 
   test("saves a note when the sheet is dismissed", async () => {
