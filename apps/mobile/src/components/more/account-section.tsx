@@ -1,27 +1,20 @@
 import type { ReactElement } from "react"
 
-import { useAppNavigation } from "../../navigation/hooks"
-import { ListRow, ListSection } from "../ui"
+import { ListSection } from "../ui"
+import { ScreenRow } from "./screen-row"
 import { SignOutRow } from "./sign-out-row"
 
 export function AccountSection(): ReactElement {
-  const navigation = useAppNavigation()
   return (
     <ListSection title="Account">
-      <ListRow
-        title="Change password"
-        icon="lock"
-        hasChevron
-        onPress={() => navigation.navigate("ChangePassword")}
-      />
+      <ScreenRow screen="ChangePassword" title="Change password" icon="lock" />
       <SignOutRow />
-      <ListRow
+      <ScreenRow
+        screen="DeleteAccount"
         title="Delete account"
         icon="trash-2"
         isDestructive
-        hasChevron
         hasDivider={false}
-        onPress={() => navigation.navigate("DeleteAccount")}
       />
     </ListSection>
   )

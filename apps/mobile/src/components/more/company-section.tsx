@@ -1,43 +1,28 @@
 import type { ReactElement } from "react"
 
-import { useAppNavigation } from "../../navigation/hooks"
 import { useSession } from "../../session/hooks"
-import { ListRow, ListSection } from "../ui"
+import { ListSection } from "../ui"
+import { ScreenRow } from "./screen-row"
 
 export function CompanySection(): ReactElement | null {
   const { user, company } = useSession()
-  const navigation = useAppNavigation()
   if (user.role === "reviewer") return null
 
   return (
     <ListSection title="Company">
-      <ListRow
+      <ScreenRow
+        screen="Subscription"
         title="Subscription"
+        subtitle={
+          company.planCode ? `${company.scanPhotoLimit} photos per scan` : "Scans need a plan"
+        }
         icon="credit-card"
-        meta={company.planCode ? `${company.scanPhotoLimit} photos per scan` : "No plan"}
-        hasChevron
-        onPress={() => navigation.navigate("Subscription")}
       />
       {user.role === "admin" && (
         <>
-          <ListRow
-            title="Team"
-            icon="users"
-            hasChevron
-            onPress={() => navigation.navigate("Team")}
-          />
-          <ListRow
-            title="Company settings"
-            icon="briefcase"
-            hasChevron
-            onPress={() => navigation.navigate("CompanySettings")}
-          />
-          <ListRow
-            title="Export"
-            icon="download"
-            hasChevron
-            onPress={() => navigation.navigate("Export")}
-          />
+          <ScreenRow screen="Team" title="Team" icon="users" />
+          <ScreenRow screen="CompanySettings" title="Company settings" icon="briefcase" />
+          <ScreenRow screen="Export" title="Export" icon="download" />
         </>
       )}
     </ListSection>

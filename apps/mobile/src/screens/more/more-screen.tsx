@@ -15,7 +15,12 @@ export function MoreScreen(): ReactElement {
       subtitle={company.name}
       refreshControl={<PullToRefresh onRefresh={syncNow} />}
     >
-      <ListRow title={user.name} subtitle={user.email} leading={<Avatar name={user.name} />}>
+      <ListRow
+        title={user.name}
+        subtitle={user.email}
+        subtitleLineCount={1}
+        leading={<Avatar name={user.name} />}
+      >
         <BadgeRow>
           <Badge label={ROLE_LABELS[user.role]} />
         </BadgeRow>
