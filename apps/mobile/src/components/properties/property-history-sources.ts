@@ -1,6 +1,7 @@
 import type { Schemas } from "../../api/types"
 import { listVisitHistory } from "../canvassing/visit-history-entry"
 import { listInspectionHistory } from "../inspections/inspection-history-entry"
+import { listScanHistory } from "../scans/scan-history-entry"
 import type { HistoryEntry } from "./history-entry"
 
 type HistorySource = (property: Schemas["PropertyDetail"]) => HistoryEntry[]
@@ -9,5 +10,6 @@ type HistorySource = (property: Schemas["PropertyDetail"]) => HistoryEntry[]
 export const PROPERTY_HISTORY_SOURCES: readonly HistorySource[] = [
   // One line per feature.
   listInspectionHistory,
+  listScanHistory,
   listVisitHistory,
 ]
