@@ -14,6 +14,11 @@ function formatLines(lines: unknown[][]): string {
   return `${Papa.unparse(lines, { escapeFormulae: FORMULA_PATTERN })}\r\n`
 }
 
+/** Returns `lines` as a whole file, with the same encoding and escaping as `generateCsv`. */
+export function formatCsv(lines: unknown[][]): string {
+  return BYTE_ORDER_MARK + formatLines(lines)
+}
+
 /** Yields `rows` as CSV that Excel reads as UTF-8. Text that looks like a formula gets a leading apostrophe. */
 export function* generateCsv(rows: Record<string, unknown>[]): Generator<string> {
   yield BYTE_ORDER_MARK

@@ -1,7 +1,8 @@
-import { defineRoute, FIELD_ROLES } from "../http/define-route"
+import { ADMIN_ROLES, defineRoute, FIELD_ROLES } from "../http/define-route"
 import { idParamsSchema } from "../http/schemas"
 import { addActivity } from "./activity-service"
 import { createLead } from "./create-service"
+import { deleteLead } from "./delete-service"
 import { getLeadDetail, leadDetailSchema } from "./detail"
 import { getLead, listLeadPage } from "./read-service"
 import {
@@ -52,6 +53,15 @@ export const leadRoutes = [
     body: leadChangesSchema,
     response: leadSummarySchema,
     handle: (context, { params, body }) => updateLead(context, params.id, body),
+  }),
+  defineRoute({
+    method: "delete",
+    path: "/leads/:id",
+    summary: "Delete a lead with its history and files",
+    roles: ADMIN_ROLES,
+    params: idParamsSchema,
+    response: idParamsSchema,
+    handle: (context, { params }) => deleteLead(context, params.id),
   }),
   defineRoute({
     method: "post",

@@ -1,5 +1,6 @@
 import { LEAD_TYPE_LABELS, NAME_OR_PHONE_MESSAGE } from "@wythe/domain/leads"
 import { formatPhoneNumber, normalizePhoneNumber } from "@wythe/domain/phone"
+import { format, parseISO } from "date-fns"
 import { and, eq, ne } from "drizzle-orm"
 
 import { users } from "../auth/tables"
@@ -20,6 +21,12 @@ function describeEdit(label: string, before: string | null, after: string | null
   return before ? `${label} changed to ${after} (was ${before})` : `${label} added: ${after}`
 }
 
+function describeFollowUp(followUpOn: string | null): string {
+  return followUpOn
+    ? `Follow-up set for ${format(parseISO(followUpOn), "EEE, MMM d, yyyy")}`
+    : "Follow-up done"
+}
+
 /** One history line for each field that differs. An overwritten value stays readable in its line. */
 function describeChanges(
   before: LeadSummary,
@@ -37,7 +44,7 @@ function describeChanges(
     ["qualified", after.qualified ? "Marked as qualified" : "Marked as not qualified"],
     ["propertyId", address ? `Linked to ${address}` : "Property unlinked"],
     ["assignedToId", assigneeName ? `Assigned to ${assigneeName}` : "Unassigned"],
-    ["followUpOn", after.followUpOn ? "Follow-up rescheduled" : "Follow-up done"],
+    ["followUpOn", describeFollowUp(after.followUpOn)],
     ["isArchived", after.isArchived ? "Archived" : "Restored from the archive"],
   ]
   return lineByField.filter(([field]) => before[field] !== after[field]).map(([, line]) => line)
