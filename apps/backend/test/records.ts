@@ -39,3 +39,7 @@ export function createProperty(client: TestClient, fields: object = {}) {
 export function readChanges(client: TestClient, cursor = "") {
   return requireSuccess(client.get(`/sync/changes?wait=false&cursor=${cursor}`))
 }
+
+export async function listLeads(client: TestClient) {
+  return (await requireSuccess(client.get("/leads?limit=200"))).items
+}

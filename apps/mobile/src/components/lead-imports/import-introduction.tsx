@@ -26,7 +26,7 @@ export function ImportIntroduction(): ReactElement {
         </Text>
       </View>
       {FACTS.map(({ icon, ...text }) => (
-        <ListRow key={icon} {...text} leading={<IconTile icon={icon} />} hasDivider={false} />
+        <ListRow key={text.title} {...text} leading={<IconTile icon={icon} />} hasDivider={false} />
       ))}
     </ScrollView>
   )

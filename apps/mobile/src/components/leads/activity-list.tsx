@@ -8,6 +8,9 @@ import { useSyncEngine } from "../../hooks/sync/use-sync-engine"
 import { type DetailStatus, PartialDetailNotice } from "../records/partial-detail-notice"
 import { SyncState } from "../sync/sync-state"
 import {
+  Badge,
+  BadgeRow,
+  formatDate,
   formatDateTime,
   type IconName,
   joinDetails,
@@ -79,6 +82,11 @@ function ActivityEntry({
       isLast={isLast}
     >
       {body ? <Text selectable>{body}</Text> : null}
+      {activity.followUpOn ? (
+        <BadgeRow>
+          <Badge icon="clock" label={`Follow up ${formatDate(activity.followUpOn)}`} />
+        </BadgeRow>
+      ) : null}
       <SyncState id={activity.id} />
     </TimelineEntry>
   )

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react"
 
+import { useIsOnline } from "../../hooks/sync/use-sync-engine"
 import { useAppNavigation } from "../../navigation/hooks"
+import { useRole } from "../../session/hooks"
 import { ActionSheet, type SheetAction } from "../ui"
 
 type AddLeadSheetProps = { isOpen: boolean; onClose: () => void }
@@ -8,6 +10,8 @@ type AddLeadSheetProps = { isOpen: boolean; onClose: () => void }
 /** Every way to add a lead. The Leads list's floating button opens it. */
 export function AddLeadSheet(props: AddLeadSheetProps): ReactElement {
   const navigation = useAppNavigation()
+  const isAdmin = useRole() === "admin"
+  const isOnline = useIsOnline()
   const actions: SheetAction[] = [
     {
       label: "Phone Entry",
@@ -21,6 +25,21 @@ export function AddLeadSheet(props: AddLeadSheetProps): ReactElement {
       icon: "map-pin",
       onPress: () => navigation.navigate("Canvass"),
     },
+    {
+      label: "Quote-request link",
+      description: "Show the QR code, or share the form",
+      icon: { material: "qrcode" },
+      onPress: () => navigation.navigate("QuoteLink"),
+    },
   ]
+  if (isAdmin) {
+    actions.push({
+      label: "CSV Import",
+      description: "Bring in a customer list",
+      icon: "upload",
+      disabledReason: isOnline ? undefined : "Needs connection",
+      onPress: () => navigation.navigate("CsvImport"),
+    })
+  }
   return <ActionSheet {...props} title="Add a lead" actions={actions} />
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 
+import { FollowUpCard } from "../follow-ups/follow-up-card"
 import { SectionHeading, Text } from "../ui"
 import { ActivityList } from "./activity-list"
 import { LeadDetailsCard } from "./lead-details-card"
@@ -12,6 +13,7 @@ export function LeadActivityTab({ lead, status }: LeadTabProps): ReactElement {
       status={status}
       header={
         <>
+          <FollowUpCard lead={lead} />
           <LeadDetailsCard lead={lead} />
           <SectionHeading title="History" className="pb-3" />
         </>

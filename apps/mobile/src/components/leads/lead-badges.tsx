@@ -2,6 +2,7 @@ import { LEAD_TYPE_LABELS } from "@wythe/domain/leads"
 import type { ReactElement } from "react"
 
 import type { Schemas } from "../../api/types"
+import { FollowUpBadge } from "../follow-ups/follow-up-badge"
 import { SyncState } from "../sync/sync-state"
 import { Badge, BadgeRow } from "../ui"
 
@@ -10,6 +11,8 @@ export function LeadBadges({ lead }: { lead: Schemas["LeadSummary"] }): ReactEle
   return (
     <BadgeRow>
       <Badge label={LEAD_TYPE_LABELS[lead.type]} />
+      {lead.isArchived && <Badge label="Archived" icon="archive" />}
+      {lead.followUpOn && !lead.isArchived ? <FollowUpBadge followUpOn={lead.followUpOn} /> : null}
       {lead.qualified && <Badge label="Qualified" tone="success" icon="check" />}
       <SyncState id={lead.id} />
     </BadgeRow>

@@ -8,7 +8,7 @@ import { useCallLead } from "../../hooks/leads/use-call-lead"
 import { useSummary } from "../../hooks/sync/use-records"
 import { useAppNavigation } from "../../navigation/hooks"
 import { useServices } from "../../services/context"
-import { formatDay, Icon, type IconName, joinDetails, Text, useToast } from "../ui"
+import { formatDay, Icon, IconButton, type IconName, joinDetails, Text, useToast } from "../ui"
 
 /** What the lead wants, and each way to reach them. */
 export function LeadDetailsCard({ lead }: { lead: Schemas["LeadSummary"] }): ReactElement {
@@ -26,14 +26,23 @@ export function LeadDetailsCard({ lead }: { lead: Schemas["LeadSummary"] }): Rea
   }
 
   return (
-    <View className="bg-muted mx-4 mt-4 overflow-hidden rounded-lg">
-      <View className="gap-0.5 px-4 py-3">
-        <Text variant="secondary">
-          {joinDetails(LEAD_SOURCE_LABELS[lead.source], formatDay(lead.createdAt))}
-        </Text>
-        <Text selectable color={lead.workRequest ? "foreground" : "muted-foreground"}>
-          {lead.workRequest || "No work request yet"}
-        </Text>
+    <View className="bg-muted mx-4 mt-3 overflow-hidden rounded-lg">
+      <View className="flex-row items-start">
+        <View className="flex-1 gap-0.5 py-3 pl-4">
+          <Text variant="secondary">
+            {joinDetails(LEAD_SOURCE_LABELS[lead.source], formatDay(lead.createdAt))}
+          </Text>
+          <Text selectable color={lead.workRequest ? "foreground" : "muted-foreground"}>
+            {lead.workRequest || "No work request yet"}
+          </Text>
+        </View>
+        <View className="p-1">
+          <IconButton
+            icon="edit-2"
+            accessibilityLabel="Edit lead"
+            onPress={() => navigation.navigate("EditLead", { leadId: lead.id })}
+          />
+        </View>
       </View>
       {phoneE164 ? (
         <DetailRow

@@ -54,10 +54,10 @@ export function LeadFilterSheet({
       }
     >
       <View className="gap-1">
-        <Text variant="label">Type</Text>
+        <Text variant="label">Show</Text>
         <PillRow
           isWrapped
-          accessibilityLabel="Type"
+          accessibilityLabel="Show"
           options={LEAD_VIEW_OPTIONS}
           value={filters.view}
           onChange={(view) => onChange({ ...filters, view })}

@@ -5,7 +5,9 @@ import { View } from "react-native"
 import { getErrorMessage } from "../../api/errors"
 import { useLeadMutations } from "../../hooks/leads/use-lead-mutations"
 import { useNoteDraft } from "../../hooks/leads/use-note-draft"
+import { useDraft } from "../../hooks/sync/use-stored-value"
 import { playSuccessHaptic } from "../../services/haptics"
+import { FollowUpPills } from "../follow-ups/follow-up-pills"
 import { Composer, EmptyState } from "../ui"
 import { ActivityList } from "./activity-list"
 import type { LeadTabProps } from "./lead-tab-props"
@@ -33,6 +35,10 @@ export function LeadNotesTab({ lead, status }: LeadTabProps): ReactElement {
 function NoteComposer({ leadId }: { leadId: string }): ReactElement {
   const { addActivity } = useLeadMutations()
   const [draft, setDraft, clearDraft] = useNoteDraft(leadId)
+  const [followUpOn, setFollowUpOn, clearFollowUpOn] = useDraft<string | null>(
+    `lead-note-follow-up:${leadId}`,
+    null,
+  )
   const [isSaving, setIsSaving] = useState(false)
   const [error, setError] = useState<string>()
 
@@ -41,9 +47,10 @@ function NoteComposer({ leadId }: { leadId: string }): ReactElement {
     setError(result.error?.issues[0]?.message)
     if (!result.success) return
     setIsSaving(true)
-    addActivity(leadId, { kind: "note", body: result.data })
+    addActivity(leadId, { kind: "note", body: result.data, followUpOn: followUpOn ?? undefined })
       .then(() => {
         clearDraft()
+        clearFollowUpOn()
         playSuccessHaptic()
       })
       .catch((saveError: unknown) => setError(getErrorMessage(saveError)))
@@ -51,14 +58,17 @@ function NoteComposer({ leadId }: { leadId: string }): ReactElement {
   }
 
   return (
-    <Composer
-      value={draft}
-      onChangeText={setDraft}
-      placeholder="Add a note"
-      submitLabel="Save note"
-      onSubmit={saveNote}
-      isBusy={isSaving}
-      error={error}
-    />
+    <>
+      {draft !== "" && <FollowUpPills value={followUpOn} onChange={setFollowUpOn} />}
+      <Composer
+        value={draft}
+        onChangeText={setDraft}
+        placeholder="Add a note"
+        submitLabel="Save note"
+        onSubmit={saveNote}
+        isBusy={isSaving}
+        error={error}
+      />
+    </>
   )
 }

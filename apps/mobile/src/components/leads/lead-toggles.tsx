@@ -3,20 +3,13 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import type { Schemas } from "../../api/types"
-import { useLeadMutations } from "../../hooks/leads/use-lead-mutations"
-import { useErrorToast } from "../../hooks/records/use-error-toast"
-import type { LeadChanges } from "../../sync/operations/lead"
+import { useLeadActions } from "../../hooks/leads/use-lead-actions"
 import { createOptions, SegmentedControl, Switch } from "../ui"
 
 const TYPE_OPTIONS = createOptions(LEAD_TYPES, LEAD_TYPE_LABELS)
 
 export function LeadToggles({ lead }: { lead: Schemas["LeadSummary"] }): ReactElement {
-  const { updateLead } = useLeadMutations()
-  const showError = useErrorToast()
-
-  function saveChanges(changes: LeadChanges): void {
-    updateLead(lead.id, changes).catch(showError)
-  }
+  const { saveChanges } = useLeadActions(lead)
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">

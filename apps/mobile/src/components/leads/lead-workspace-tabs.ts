@@ -1,5 +1,6 @@
 import type { ComponentType } from "react"
 
+import { LeadAttachmentsTab } from "../lead-attachments/lead-attachments-tab"
 import { LeadActivityTab } from "./lead-activity-tab"
 import { LeadNotesTab } from "./lead-notes-tab"
 import { LeadPropertyTab } from "./lead-property-tab"
@@ -11,5 +12,6 @@ type LeadWorkspaceTab = { value: string; label: string; component: ComponentType
 export const LEAD_WORKSPACE_TABS: readonly [LeadWorkspaceTab, ...LeadWorkspaceTab[]] = [
   { value: "activity", label: "Activity", component: LeadActivityTab },
   { value: "notes", label: "Notes", component: LeadNotesTab },
+  { value: "attachments", label: "Attachments", component: LeadAttachmentsTab },
   { value: "property", label: "Property", component: LeadPropertyTab },
 ]

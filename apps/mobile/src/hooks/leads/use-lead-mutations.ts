@@ -2,6 +2,7 @@ import { createId } from "../../services/ids"
 import {
   addLeadActivity,
   createLead,
+  deleteLead,
   type LeadChanges,
   type NewLead,
   type NewLeadActivity,
@@ -14,6 +15,8 @@ type LeadMutations = {
   createLead: (lead: NewLead) => Promise<string>
   /** Pass only the changed fields, so that another device's edits to the others survive. */
   updateLead: (leadId: string, changes: LeadChanges) => Promise<void>
+  /** `title` names the lead in the sync sheet. */
+  deleteLead: (leadId: string, title: string) => Promise<void>
   addActivity: (leadId: string, activity: NewLeadActivity) => Promise<void>
 }
 
@@ -28,6 +31,10 @@ export function useLeadMutations(): LeadMutations {
     },
     async updateLead(id, changes) {
       await outbox.enqueue([updateLead.build({ id, changes })])
+    },
+    async deleteLead(id, title) {
+      if (await outbox.discardUnsent(id)) return
+      await outbox.enqueue([deleteLead.build({ id, title })])
     },
     async addActivity(leadId, activity) {
       await outbox.enqueue([addLeadActivity.build({ id: createId(), leadId, ...activity })])

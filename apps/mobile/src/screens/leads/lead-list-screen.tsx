@@ -1,12 +1,12 @@
+import { isFollowUpDue } from "@wythe/domain/follow-ups"
 import { type ReactElement, useState } from "react"
 
 import { AddLeadSheet } from "../../components/leads/add-lead-sheet"
+import { EmptyLeadList } from "../../components/leads/empty-lead-list"
 import { LeadFilterSheet } from "../../components/leads/lead-filter-sheet"
 import { LeadRow } from "../../components/leads/lead-row"
-import { NoMatches } from "../../components/records/no-matches"
 import { RecordList } from "../../components/records/record-list"
 import {
-  EmptyState,
   FloatingButton,
   formatCount,
   IconButton,
@@ -18,21 +18,32 @@ import {
 import {
   DEFAULT_LEAD_FILTERS,
   LEAD_VIEW_OPTIONS,
-  matchesLeadFilters,
+  filterLeads,
 } from "../../hooks/leads/lead-filters"
 import { useLeadSearch } from "../../hooks/leads/use-lead-search"
+import { useToday } from "../../hooks/leads/use-today"
+import { useQuoteLink } from "../../hooks/quote-link/use-quote-link"
 import { useListStatus, useSummaries, useSummary } from "../../hooks/sync/use-records"
 import { useAppNavigation, useOpenScreenParams } from "../../navigation/hooks"
+import { useSession } from "../../session/hooks"
 
 export function LeadListScreen(): ReactElement {
   const navigation = useAppNavigation()
   const { isLoading } = useListStatus()
-  const hasLeads = useSummaries("lead").length > 0
+  const userId = useSession().user.id
+  const today = useToday()
+  const dueCount = useSummaries("lead").filter((lead) => isFollowUpDue(lead, today)).length
   const openLead = useSummary("lead", useOpenScreenParams("LeadWorkspace")?.leadId)
   const [query, setQuery] = useState("")
   const [filters, setFilters] = useState(DEFAULT_LEAD_FILTERS)
   const [openSheet, setOpenSheet] = useState<"add" | "filter" | null>(null)
-  const leads = useLeadSearch(query).filter((lead) => matchesLeadFilters(lead, filters))
+  const isSearching = query.trim() !== ""
+  const leads = filterLeads(useLeadSearch(query), filters, { today, userId, isSearching })
+  const viewOptions = LEAD_VIEW_OPTIONS.map((option) =>
+    option.value === "due" && dueCount > 0 ? { ...option, label: `Due ${dueCount}` } : option,
+  )
+  // Reading the link here stores it, so that its QR code shows on a doorstep without signal.
+  useQuoteLink()
 
   function showAllLeads(): void {
     setQuery("")
@@ -60,7 +71,7 @@ export function LeadListScreen(): ReactElement {
       />
       <PillRow
         accessibilityLabel="Show"
-        options={LEAD_VIEW_OPTIONS}
+        options={viewOptions}
         value={filters.view}
         onChange={(view) => setFilters({ ...filters, view })}
       />
@@ -76,24 +87,12 @@ export function LeadListScreen(): ReactElement {
         )}
         skeleton={<SkeletonRows hasAvatar hasBadges />}
         emptyState={
-          hasLeads ? (
-            <NoMatches
-              message="No lead fits this search and these filters."
-              clearLabel="Show all leads"
-              onClear={showAllLeads}
-            />
-          ) : (
-            <EmptyState
-              icon="users"
-              title="No leads yet"
-              message="Everyone who calls or asks for a quote belongs here."
-              action={{
-                label: "Add your first lead",
-                icon: "plus",
-                onPress: () => setOpenSheet("add"),
-              }}
-            />
-          )
+          <EmptyLeadList
+            view={filters.view}
+            isNarrowed={isSearching || filters.sources.length > 0}
+            onShowAll={showAllLeads}
+            onAdd={() => setOpenSheet("add")}
+          />
         }
       />
       <FloatingButton accessibilityLabel="Add lead" onPress={() => setOpenSheet("add")} />

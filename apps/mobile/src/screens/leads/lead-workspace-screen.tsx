@@ -2,6 +2,7 @@ import { getLeadTitle } from "@wythe/domain/leads"
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { ArchivedLeadBanner, LeadMenu } from "../../components/leads/lead-menu"
 import { getLeadSubtitle } from "../../components/leads/lead-row"
 import { LeadToggles } from "../../components/leads/lead-toggles"
 import { LEAD_WORKSPACE_TABS } from "../../components/leads/lead-workspace-tabs"
@@ -29,11 +30,6 @@ export function LeadWorkspaceScreen({
       subtitle={getLeadSubtitle(lead)}
       actions={
         <>
-          <IconButton
-            icon="edit-2"
-            accessibilityLabel="Edit lead"
-            onPress={() => navigation.navigate("EditLead", { leadId: lead.id })}
-          />
           {phoneE164 ? (
             <IconButton
               icon="phone"
@@ -41,10 +37,12 @@ export function LeadWorkspaceScreen({
               onPress={() => callLead(lead.id, phoneE164)}
             />
           ) : null}
+          <LeadMenu lead={lead} />
         </>
       }
     >
       <View className="gap-2.5 px-4 pt-1 pb-1">
+        {lead.isArchived && <ArchivedLeadBanner lead={lead} />}
         <LeadToggles lead={lead} />
       </View>
       <Tabs

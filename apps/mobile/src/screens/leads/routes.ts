@@ -1,12 +1,16 @@
 import { type FeatureRoutes, FIELD_ROLES } from "../../navigation/types"
+import { CsvImportScreen } from "./csv-import-screen"
 import { EditLeadScreen } from "./edit-lead-screen"
 import { LeadListScreen } from "./lead-list-screen"
 import { LeadWorkspaceScreen } from "./lead-workspace-screen"
 import { PhoneEntryScreen } from "./phone-entry-screen"
+import { QuoteLinkScreen } from "./quote-link-screen"
 
 declare module "../../navigation/types" {
   interface ScreenParams {
     PhoneEntry: undefined
+    CsvImport: undefined
+    QuoteLink: undefined
     LeadWorkspace: { leadId: string; tab?: string }
     EditLead: { leadId: string }
   }
@@ -31,6 +35,21 @@ export const leadRoutes: FeatureRoutes = {
       title: "Phone Entry",
       tab: "Leads",
       component: PhoneEntryScreen,
+    },
+    {
+      name: "CsvImport",
+      path: "leads/import",
+      title: "CSV Import",
+      tab: "Leads",
+      roles: ["admin"],
+      component: CsvImportScreen,
+    },
+    {
+      name: "QuoteLink",
+      path: "leads/quote-link",
+      title: "Quote-request link",
+      tab: "Leads",
+      component: QuoteLinkScreen,
     },
     {
       name: "LeadWorkspace",

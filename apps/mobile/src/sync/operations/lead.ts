@@ -3,6 +3,7 @@ import { normalizePhoneNumber } from "@wythe/domain/phone"
 
 import type { Schemas } from "../../api/types"
 import { defineOperation, overlayDetail, overlaySummary, upsertById } from "./define"
+import { deleteLeadAttachment, uploadLeadAttachment } from "./lead-attachment"
 
 type LeadSummary = Schemas["LeadSummary"]
 
@@ -138,4 +139,22 @@ export const addLeadActivity = defineOperation<NewLeadActivity & { id: string; l
   }),
 })
 
-export const leadOperations = [createLead, updateLead, addLeadActivity]
+export const deleteLead = defineOperation<{ id: string; title: string }>({
+  type: "lead.delete",
+  getRecord: ({ id }) => ({ entityType: "lead", id }),
+  // An upload that arrived after the deletion would be rejected.
+  waitsForRecord: true,
+  send: (api, { id }) => api.DELETE("/api/leads/{id}", { params: { path: { id } } }),
+  listOverlays: ({ id }, { isRejected }) =>
+    isRejected ? [] : [overlaySummary("lead", id, () => undefined)],
+  describe: ({ title }) => ({ title: `Delete lead · ${title}`, icon: "trash-2" }),
+})
+
+export const leadOperations = [
+  createLead,
+  updateLead,
+  deleteLead,
+  addLeadActivity,
+  uploadLeadAttachment,
+  deleteLeadAttachment,
+]
