@@ -436,6 +436,13 @@ CREATE TABLE "qa_snapshots" (
 );
 --> statement-breakpoint
 ALTER TABLE "qa_snapshots" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
+CREATE TABLE "quote_links" (
+	"company_id" uuid PRIMARY KEY DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
+	"token" text NOT NULL,
+	CONSTRAINT "quote_links_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+ALTER TABLE "quote_links" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "reports" (
 	"company_id" uuid DEFAULT nullif(current_setting('app.company_id', true), '')::uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -654,6 +661,7 @@ ALTER TABLE "qa_reviewers" ADD CONSTRAINT "qa_reviewers_user_id_users_id_fk" FOR
 ALTER TABLE "qa_reviewers" ADD CONSTRAINT "qa_reviewers_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qa_snapshots" ADD CONSTRAINT "qa_snapshots_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "qa_snapshots" ADD CONSTRAINT "qa_snapshots_record_fk" FOREIGN KEY ("company_id","record_id") REFERENCES "public"."qa_records"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quote_links" ADD CONSTRAINT "quote_links_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_property_fk" FOREIGN KEY ("company_id","property_id") REFERENCES "public"."properties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scan_findings" ADD CONSTRAINT "scan_findings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -729,6 +737,7 @@ CREATE POLICY "company_isolation" ON "qa_records" AS PERMISSIVE FOR ALL TO "wyth
 CREATE POLICY "company_isolation" ON "qa_resolutions" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "qa_reviewers" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "qa_snapshots" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
+CREATE POLICY "company_isolation" ON "quote_links" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "reports" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "scan_findings" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint
 CREATE POLICY "company_isolation" ON "scan_photo_analyses" AS PERMISSIVE FOR ALL TO "wythe_tenant" USING (company_id = (select nullif(current_setting('app.company_id', true), '')::uuid));--> statement-breakpoint

@@ -43,7 +43,7 @@ function listShownNames() {
   return screen
     .queryAllByText(/^(Tom|Olga|Fay|Archie) /)
     .map((text) => text.props.children)
-    .sort()
+    .sort((first, second) => first.localeCompare(second))
 }
 
 function expectChanges(server, changes) {
