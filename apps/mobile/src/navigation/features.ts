@@ -7,6 +7,7 @@ import { moreRoutes } from "../screens/more/routes"
 import { propertyRoutes } from "../screens/properties/routes"
 import { qaRoutes } from "../screens/qa/routes"
 import { reportRoutes } from "../screens/reports/routes"
+import { scanRoutes } from "../screens/scans/routes"
 import type { FeatureRoutes } from "./types"
 
 /** Every feature's routes. Tabs appear in this order. */
@@ -15,6 +16,7 @@ export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   leadRoutes,
   propertyRoutes,
   qaRoutes,
+  scanRoutes,
   canvassingRoutes,
   inspectionRoutes,
   reportRoutes,

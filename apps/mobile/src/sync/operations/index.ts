@@ -5,6 +5,8 @@ import { leadOperations } from "./lead"
 import { propertyOperations } from "./property"
 import { propertyPhotoOperations } from "./property-photo"
 import { qaOperations } from "./qa"
+import { scanDraftOperations } from "./scan-draft"
+import { scanReviewOperations } from "./scan-review"
 
 export const operationDefinitions: OperationDefinition[] = [
   // One line per feature.
@@ -14,4 +16,6 @@ export const operationDefinitions: OperationDefinition[] = [
   ...canvassingOperations,
   ...inspectionOperations,
   ...qaOperations,
+  ...scanDraftOperations,
+  ...scanReviewOperations,
 ]
