@@ -35,6 +35,9 @@ const WORLD_OUTLINE = [
   [-180, 85],
   [-180, -85],
 ]
+// GeoNames lists these as cities, and their labels would crowd out New York's.
+const BOROUGHS = ["Brooklyn", "Manhattan", "Queens", "Staten Island", "The Bronx"]
+const MIN_BOROUGH_POPULATION = 400_000
 const NEIGHBOR_CITY_MIN_POPULATION = 100_000
 /** A town is labeled from the first zoom whose population it reaches. */
 const MIN_POPULATION_BY_ZOOM: [zoom: number, population: number][] = [
@@ -129,7 +132,10 @@ function listTownLabels(): Feature[] {
     )
     .map(({ name, population, featureCode, loc }) => {
       // PPLX is a section of a town.
-      const rankedPopulation = featureCode === "PPLX" ? 0 : population
+      const rankedPopulation =
+        featureCode === "PPLX" || (BOROUGHS.includes(name) && population > MIN_BOROUGH_POPULATION)
+          ? 0
+          : population
       const minZoom = MIN_POPULATION_BY_ZOOM.find(
         ([, minPopulation]) => rankedPopulation >= minPopulation,
       )?.[0]

@@ -36,8 +36,12 @@ export function formatAddress(parts: Partial<AddressParts>): string {
 
 /** Splits a one-line address at its first comma, for display. `locality` is empty when there is none. */
 export function splitAddress(address: string): { street: string; locality: string } {
-  const [street = "", ...localityParts] = address.split(",")
-  return { street: street.trim(), locality: localityParts.join(",").trim() }
+  const commaIndex = address.indexOf(",")
+  if (commaIndex < 0) return { street: address.trim(), locality: "" }
+  return {
+    street: address.slice(0, commaIndex).trim(),
+    locality: address.slice(commaIndex + 1).trim(),
+  }
 }
 
 /** Capitalizes a name that is all upper or all lower case. Mixed case is kept as written. */

@@ -1,9 +1,8 @@
-import { VISIT_OUTCOMES } from "@wythe/domain/canvassing"
+import type { VisitOutcome } from "@wythe/domain/canvassing"
 
 import type { MapColor, MapPalette } from "./map-types"
 
-export const PIN_KINDS = ["notVisited", ...VISIT_OUTCOMES, "doNotKnock"] as const
-export type PinKind = (typeof PIN_KINDS)[number]
+export type PinKind = "notVisited" | VisitOutcome | "doNotKnock"
 
 export const PIN_SIZE = 32
 
@@ -49,6 +48,8 @@ export const PIN_SHAPES: Record<PinKind, PinShape> = {
     glyph: "M11.5 20.5l9-9",
   },
 }
+
+export const PIN_KINDS = Object.keys(PIN_SHAPES) as PinKind[]
 
 export type PinPath = {
   d: string

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native"
-import { isApproximate } from "@wythe/domain/addresses"
+import { isApproximate, splitAddress } from "@wythe/domain/addresses"
 import { useState } from "react"
 
 import type { Schemas } from "../../api/types"
@@ -10,7 +10,7 @@ import { useBreakpoints } from "../../components/ui"
 function createPin(property: LocatedProperty): MapPin {
   const { id, lat, lng, address, doNotKnock, lastVisitOutcome, locationPrecision } = property
   const kind = doNotKnock ? "doNotKnock" : (lastVisitOutcome ?? "notVisited")
-  return [id, lat, lng, kind, isApproximate(locationPrecision), address.split(",", 1).join("")]
+  return [id, lat, lng, kind, isApproximate(locationPrecision), splitAddress(address).street]
 }
 
 /** Hands `properties` to the map page. A map under another screen catches up when it shows again. */

@@ -1,5 +1,5 @@
 import type { MapPalette, MapPin } from "../map-types"
-import { listPinPaths, PIN_KINDS, PIN_SHAPES, PIN_SIZE } from "../pin-shapes"
+import { listPinPaths, PIN_KINDS, PIN_SHAPES, PIN_SIZE, type PinKind } from "../pin-shapes"
 
 /** What a marker shows. Two markers with equal appearances are interchangeable. */
 export type MarkerAppearance = {
@@ -29,16 +29,17 @@ export function describeCluster(
   pins: MapPin[],
   palette: MapPalette,
 ): Omit<MarkerAppearance, "label"> {
+  const countsByKind = new Map<PinKind, number>()
+  for (const [, , , kind] of pins) countsByKind.set(kind, (countsByKind.get(kind) ?? 0) + 1)
   let startPercent = 0
   const stops = PIN_KINDS.map((kind) => {
-    const endPercent =
-      startPercent + (100 * pins.filter((pin) => pin[3] === kind).length) / pins.length
+    const endPercent = startPercent + (100 * (countsByKind.get(kind) ?? 0)) / pins.length
     const stop = `${palette[PIN_SHAPES[kind].color]} ${startPercent}% ${endPercent}%`
     startPercent = endPercent
     return stop
   })
   const count = compactNumberFormat.format(pins.length)
-  const isApproximate = pins.every((pin) => pin[4])
+  const isApproximate = pins.every(([, , , , isPinApproximate]) => isPinApproximate)
   return {
     accessibleName: `${pins.length.toLocaleString("en-US")} properties${isApproximate ? ", approximate positions" : ""}`,
     className: isApproximate ? "map-marker is-approximate" : "map-marker",

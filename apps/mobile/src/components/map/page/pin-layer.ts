@@ -36,11 +36,19 @@ function convertBounds(bounds: L.LatLngBounds): Bounds {
   }
 }
 
+function getStreetLine({ pins }: PinGroup): string | undefined {
+  const [, , , , , streetLine] = pins[0] ?? []
+  return pins.length === 1 ? streetLine : undefined
+}
+
 /** Draws the pins and clusters in view, and keeps them current as `map` moves. Returns a function that removes them. */
 export function addPinLayer(
   map: L.Map,
   { pins, palette, selectedPropertyId, onSelect }: PinLayerOptions,
 ): () => void {
+  const selectedPin = selectedPropertyId
+    ? pins.find(([id]) => id === selectedPropertyId)
+    : undefined
   let groups: PinGroup[] = []
   let markers = new Map<string, L.Marker>()
   let indexed: { index: PinIndex; region: L.LatLngBounds; zoom: number } | undefined
@@ -111,7 +119,7 @@ export function addPinLayer(
         return {
           x,
           y,
-          streetLine: hasLabels && group.pins.length === 1 ? group.pins[0]?.[5] : undefined,
+          streetLine: hasLabels ? getStreetLine(group) : undefined,
         }
       }),
     )
@@ -124,8 +132,7 @@ export function addPinLayer(
           ? describePin(firstPin, palette)
           : describeCluster(group.pins, palette)
       const appearance = { ...description, label: labels[index] ?? "" }
-      if (group.pins.some(([propertyId]) => propertyId === selectedPropertyId))
-        appearance.className += " is-selected"
+      if (selectedPin && group.pins.includes(selectedPin)) appearance.className += " is-selected"
       const key = JSON.stringify([group.lat, group.lng, appearance])
       markers.set(key, earlierMarkers.get(key) ?? addMarker(group, appearance))
       earlierMarkers.delete(key)

@@ -1,5 +1,3 @@
-import { parseAddress } from "@wythe/domain/addresses"
-
 type Rectangle = { left: number; top: number; right: number; bottom: number }
 
 /** A marker's center in pixels. A cluster has no `streetLine`. */
@@ -40,7 +38,8 @@ export function placeLabels(targets: LabelTarget[]): string[] {
   }))
   return targets.map((target) => {
     if (!target.streetLine) return ""
-    const { houseNumber } = parseAddress(target.streetLine)
+    // The address parser would bring zod into the page.
+    const houseNumber = /^\d\S*/.exec(target.streetLine)?.[0] ?? ""
     const choices =
       targets.length <= MAX_FULL_LABEL_MARKER_COUNT
         ? [target.streetLine, houseNumber]
