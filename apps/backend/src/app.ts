@@ -7,6 +7,7 @@ import { createErrorHandler } from "./http/error-handler"
 import { createRequestLogger } from "./http/request-logger"
 import { createSecurityHeaders } from "./http/security-headers"
 import { createWebWorkspaceRouter } from "./http/web-workspace"
+import { createQuoteFormRouter } from "./quote-form/page-router"
 import { routes } from "./routes"
 
 function createApiRouter(dependencies: Dependencies): Router {
@@ -35,6 +36,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.set("etag", false)
   app.use(createRequestLogger(logger), createSecurityHeaders(config), compression())
   app.use("/api", createApiRouter(dependencies))
+  app.use(createQuoteFormRouter(dependencies))
   app.use(createWebWorkspaceRouter(config.WEB_DIRECTORY))
   app.use(createErrorHandler(logger))
   return app

@@ -1,6 +1,7 @@
 import { seedCanvassVisits } from "./canvassing"
 import { seedInspections } from "./inspections"
 import { seedInvitations } from "./invitations"
+import { seedLeadIntake } from "./lead-intake"
 import { seedLeads } from "./leads"
 import { seedProperties } from "./properties"
 import { seedQaRecords } from "./qa"
@@ -14,9 +15,9 @@ export async function seedSampleRecords(seed: SeedContext): Promise<void> {
   await grantPlan(seed.dependencies, seed.companyId)
   await seedInvitations(seed)
   const propertyIds = await seedProperties(seed)
-  await seedLeads(seed, propertyIds)
   await seedCanvassVisits(seed, propertyIds)
   const leadIds = await seedLeads(seed, propertyIds)
+  await seedLeadIntake(seed, leadIds)
   await seedTexts(seed, leadIds)
   await seedHandoff(seed, leadIds)
   await seedInspections(seed, propertyIds)

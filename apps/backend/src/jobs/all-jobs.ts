@@ -1,6 +1,7 @@
 import { attachmentJobs } from "../attachments/jobs"
 import { deleteCompanyFilesJob } from "../companies/jobs"
 import { handoffJobs } from "../handoff/jobs"
+import { leadImportJobs } from "../lead-imports/jobs"
 import { reportJobs } from "../reports/jobs"
 import { scanJobs } from "../scans/jobs"
 import { textingJobs } from "../texting/jobs"
@@ -13,6 +14,7 @@ export const allJobs: Job[] = [
   unlockAbandonedJobsJob,
   deleteCompanyFilesJob,
   ...attachmentJobs,
+  ...leadImportJobs,
   ...reportJobs,
   ...scanJobs,
   ...handoffJobs,

@@ -3,6 +3,7 @@ import { authRoutes } from "../screens/auth/routes"
 import { canvassingRoutes } from "../screens/canvassing/routes"
 import { inspectionRoutes } from "../screens/inspections/routes"
 import { leadRoutes } from "../screens/leads/routes"
+import { libraryRoutes } from "../screens/library/routes"
 import { moreRoutes } from "../screens/more/routes"
 import { propertyRoutes } from "../screens/properties/routes"
 import { qaRoutes } from "../screens/qa/routes"
@@ -21,6 +22,7 @@ export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   inspectionRoutes,
   reportRoutes,
   moreRoutes,
+  libraryRoutes,
   authRoutes,
   accountRoutes,
 ]
