@@ -1,3 +1,4 @@
+import { estimateMaterials, MATERIALS_ESTIMATE_NOTICE } from "@wythe/domain/calculators"
 import type { ReportFinding } from "@wythe/domain/reports"
 import { addDays } from "date-fns"
 import { and, eq } from "drizzle-orm"
@@ -93,6 +94,7 @@ function describeReport(
     createdByName,
     summary: content.summary,
     severityCounts: content.severityCounts,
+    materialsEstimate: { ...estimateMaterials(content), notice: MATERIALS_ESTIMATE_NOTICE },
     pdfUrl: links.getPdfUrl(id),
     sections: content.sections.map(({ name, note, findings, photoIds }) => ({
       name,

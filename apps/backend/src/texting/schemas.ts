@@ -1,4 +1,5 @@
 import {
+  DUPLICATE_TEMPLATE_MESSAGE,
   MAX_TEMPLATE_COUNT,
   OPT_OUT_SOURCES,
   TEXT_DIRECTIONS,
@@ -65,7 +66,11 @@ export const textingSettingsSchema = z
 export const templateListSchema = z.object({
   items: z
     .array(textTemplateSchema)
-    .max(MAX_TEMPLATE_COUNT, `Keep at most ${MAX_TEMPLATE_COUNT} templates`),
+    .max(MAX_TEMPLATE_COUNT, `Keep at most ${MAX_TEMPLATE_COUNT} templates`)
+    .refine(
+      (items) => new Set(items.map(({ name }) => name)).size === items.length,
+      DUPLICATE_TEMPLATE_MESSAGE,
+    ),
 })
 
 const providerIdSchema = z.string().min(1).max(200)

@@ -3,6 +3,7 @@ import { z } from "zod"
 import { textBodySchema } from "./messages"
 
 export const MAX_TEMPLATE_COUNT = 12
+export const DUPLICATE_TEMPLATE_MESSAGE = "Another template has this name"
 export const TEMPLATE_PLACEHOLDERS = ["{first name}", "{my name}", "{company}"] as const
 
 const PLACEHOLDER_PATTERN = /\{[^{}]*\}/g
