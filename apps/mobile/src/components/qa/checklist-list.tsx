@@ -77,12 +77,11 @@ export function ChecklistList({
   }, [isLoaded, target])
 
   const answerItem = useCallback(
-    (request: EditRequest) => {
+    (request: EditRequest) =>
       saveEdits([request]).then(
         () => rememberItem(request.itemCode),
         (error: unknown) => showToast({ message: getErrorMessage(error), isError: true }),
-      )
-    },
+      ),
     [saveEdits, rememberItem, showToast],
   )
 

@@ -1,18 +1,13 @@
-import { describeMeasurement, QA_RESULT_LABELS, type QaItem, type QaResult } from "@wythe/domain/qa"
+import { describeMeasurement, type QaItem, type QaResult } from "@wythe/domain/qa"
 import { memo, type ReactElement } from "react"
 import { Pressable, View } from "react-native"
 
 import type { EditRequest } from "../../hooks/qa/use-qa-edits"
 import type { QaEntry } from "../../hooks/qa/use-qa-workspace"
 import { useAppNavigation } from "../../navigation/hooks"
-import { Banner, Icon, SegmentedControl, Text } from "../ui"
+import { Banner, Icon, Text } from "../ui"
+import { AnswerButtons } from "./answer-buttons"
 import { describeEntries, ENTRY_TONES } from "./entry-status"
-
-const RESULT_OPTIONS = [
-  { value: "pass", label: QA_RESULT_LABELS.pass, icon: "check", tone: "success" },
-  { value: "fail", label: QA_RESULT_LABELS.fail, icon: "x", tone: "destructive" },
-  { value: "na", label: QA_RESULT_LABELS.na, icon: "minus", tone: "neutral" },
-] as const
 
 /** Every prop is a primitive or keeps its identity, so that an answer redraws only its own row. */
 export type ChecklistRowProps = {
@@ -30,7 +25,7 @@ export type ChecklistRowProps = {
   isPending: boolean
   isTarget: boolean
   canEdit: boolean
-  onAnswer: (request: EditRequest) => void
+  onAnswer: (request: EditRequest) => Promise<void>
   onOpen: (itemCode: string) => void
 }
 
@@ -47,15 +42,6 @@ export const ChecklistRow = memo(function ChecklistRow(props: ChecklistRowProps)
     onAnswer,
     onOpen,
   } = props
-
-  function answerItem(value: QaResult): void {
-    if (value === result) return
-    onAnswer({
-      itemCode: item.code,
-      change: { field: "result", value },
-      replacedEditId: resultEditId,
-    })
-  }
 
   return (
     <View className="border-b border-border px-4 pb-3.5">
@@ -97,13 +83,12 @@ export const ChecklistRow = memo(function ChecklistRow(props: ChecklistRowProps)
           </View>
         </View>
       </Pressable>
-      <SegmentedControl
-        variant="buttons"
-        accessibilityLabel={`${item.code} ${item.text}`}
-        options={RESULT_OPTIONS}
-        value={result}
+      <AnswerButtons
+        item={item}
+        result={result}
+        resultEditId={resultEditId}
         disabled={!canEdit}
-        onChange={answerItem}
+        onAnswer={onAnswer}
       />
       {(result === "fail" || props.entryCount > 0) && <ExhibitBanner {...props} />}
     </View>
