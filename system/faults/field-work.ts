@@ -1,15 +1,18 @@
 import { randomUUID } from "node:crypto"
 
 import type { SyncEngine } from "../../apps/mobile/src/sync/engine"
+import { logVisit } from "../../apps/mobile/src/sync/operations/canvassing"
 import type { OperationInput } from "../../apps/mobile/src/sync/operations/define"
+import { createInspection } from "../../apps/mobile/src/sync/operations/inspection"
 import { addLeadActivity, createLead, updateLead } from "../../apps/mobile/src/sync/operations/lead"
 import { createProperty } from "../../apps/mobile/src/sync/operations/property"
+import { addQaEdits, createQaRecord } from "../../apps/mobile/src/sync/operations/qa"
 import type { Random } from "./random"
 
 /** An operation, and the row that it must leave on the server. */
 export type Work = { operation: OperationInput; expectedRow?: { table: string; id: string } }
 
-type WorkOptions = { engine: SyncEngine; random: Random; poolSize: number }
+type WorkOptions = { engine: SyncEngine; random: Random; poolSize: number; clockOffsetMs: number }
 
 // Phones and addresses come from a small pool, so that devices collide and records merge.
 const pickPhone = ({ random, poolSize }: WorkOptions) =>
@@ -60,7 +63,71 @@ function editLead(options: WorkOptions): Work | undefined {
   return { operation: updateLead.build({ id, changes }) }
 }
 
-const WORK_KINDS = [addLead, addProperty, addNote, addNote, addNote, editLead, editLead]
+function addVisit(options: WorkOptions): Work | undefined {
+  const id = randomUUID()
+  const propertyId = pickPropertyId(options)
+  if (!propertyId) return undefined
+  const outcome = options.random.hasChance(0.5) ? "noAnswer" : "interested"
+  return {
+    operation: logVisit.build({ id, propertyId, outcome, note: "" }),
+    expectedRow: { table: "canvass_visits", id },
+  }
+}
+
+function addInspection(options: WorkOptions): Work | undefined {
+  const id = randomUUID()
+  const propertyId = pickPropertyId(options)
+  if (!propertyId) return undefined
+  return {
+    operation: createInspection.build({ inspectionId: id, propertyId }),
+    expectedRow: { table: "inspections", id },
+  }
+}
+
+function addQaRecord(options: WorkOptions): Work | undefined {
+  const id = randomUUID()
+  const propertyId = pickPropertyId(options)
+  if (!propertyId) return undefined
+  const operation = createQaRecord.build({
+    recordId: id,
+    propertyId,
+    address: "",
+    projectName: "Parapet",
+    jobType: null,
+    templateVersion: 1,
+  })
+  return { operation, expectedRow: { table: "qa_records", id } }
+}
+
+function answerQaItem(options: WorkOptions): Work | undefined {
+  const { engine, random, clockOffsetMs } = options
+  const recordId = random.pickItem(engine.getSummaries("qaRecord"))?.id
+  if (!recordId || random.hasChance(0.02)) return addQaRecord(options)
+  const edit = {
+    id: randomUUID(),
+    itemCode: `I-${1 + random.nextInteger(46)}`,
+    change: { field: "result", value: random.hasChance(0.8) ? "pass" : "fail" } as const,
+    replacedEditId: null,
+    editedAt: new Date(Date.now() + clockOffsetMs).toISOString(),
+  }
+  return {
+    operation: addQaEdits.build({ recordId, edits: [edit] }),
+    expectedRow: { table: "qa_edits", id: edit.id },
+  }
+}
+
+const WORK_KINDS = [
+  addLead,
+  addProperty,
+  addNote,
+  addNote,
+  editLead,
+  editLead,
+  addVisit,
+  addInspection,
+  answerQaItem,
+  answerQaItem,
+]
 
 export function pickWork(options: WorkOptions): Work {
   return options.random.pickItem(WORK_KINDS)?.(options) ?? addLead(options)

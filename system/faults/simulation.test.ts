@@ -95,7 +95,7 @@ test("dates no activity by a skewed device clock", async () => {
   expect(misdatedActivities).toEqual([])
 })
 
-test.for(["lead", "property"] as const)(
+test.for(["lead", "property", "qaRecord"] as const)(
   "shows the server's %s list on every device",
   async (entityType) => {
     const expectedSummaries = await readServerSummaries(entityType)

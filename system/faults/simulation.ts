@@ -92,6 +92,7 @@ export async function runSimulation({ server, database, seed, operationCount }: 
     if (device.isSignedOut()) await device.signInAgain()
     const work = pickWork({
       engine: device.engine,
+      clockOffsetMs: device.clockOffsetMs,
       random,
       poolSize: Math.ceil(operationCount / 8),
     })

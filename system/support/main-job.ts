@@ -9,6 +9,19 @@ import { ROOT_DIRECTORY } from "./server-process"
 
 export const FINDING_TITLE = "Broken crown"
 
+export const SAMPLE_FINDING = {
+  assemblyKind: "chimney",
+  assembly: "Chimney A",
+  conditionCode: null,
+  title: FINDING_TITLE,
+  severity: "high",
+  location: "Top",
+  notes: "",
+  repair: "Recast the crown",
+  quantity: null,
+  quantityUnit: null,
+} as const
+
 export async function readSamplePhoto() {
   return {
     name: "wall.png",
@@ -27,18 +40,10 @@ export async function createDraftInspection(api: ApiClient) {
     id: randomUUID(),
     propertyId: property.id,
   })
-  const finding = await api.put(`/inspections/${inspectionId}/findings/${randomUUID()}`, {
-    assemblyKind: "chimney",
-    assembly: "Chimney A",
-    conditionCode: null,
-    title: FINDING_TITLE,
-    severity: "high",
-    location: "Top",
-    notes: "",
-    repair: "Recast the crown",
-    quantity: null,
-    quantityUnit: null,
-  })
+  const finding = await api.put(
+    `/inspections/${inspectionId}/findings/${randomUUID()}`,
+    SAMPLE_FINDING,
+  )
   const photo = await api.upload(
     "/attachments",
     { id: randomUUID(), ownerType: "inspection", ownerId: inspectionId, groupId: finding.id },

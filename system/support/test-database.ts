@@ -28,6 +28,8 @@ export async function createTestDatabase() {
   return {
     url,
     query: (text: string, values?: unknown[]) => runQuery(url, text, values),
+    countRows: async (table: string): Promise<number> =>
+      (await runQuery(url, `select count(*)::int from ${table}`))[0].count,
     /** What a restart does to clients, without disturbing other databases of the PostgreSQL server. */
     async disconnect() {
       await runOnServer(`alter database ${name} allow_connections false`)

@@ -1,9 +1,10 @@
 import type { Me } from "../src/api/types"
 import { buildCompany, buildUser } from "./builders"
 import { addCleanup } from "./cleanup"
+import { SERVER_URL } from "./server-url"
 import { type Changes, StubFeed } from "./stub-feed"
 
-export const SERVER_URL = "https://wythe.invalid"
+export { SERVER_URL }
 export const PASSWORD = "correct-password"
 
 const PUBLIC_PATH_PATTERN = /^\/api\/(auth\/(?!sign-out)|invitations\/(preview|accept)|files\/)/

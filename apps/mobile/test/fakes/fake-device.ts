@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto"
 
 import { createLocks } from "../../src/services/locks"
 import type { SyncServices, Uploader } from "../../src/services/sync-types"
-import { SERVER_URL } from "../stub-server"
+import { SERVER_URL } from "../server-url"
 import {
   InMemoryCacheStore,
   InMemoryFileStore,
