@@ -1,6 +1,7 @@
 import { accountRoutes } from "../screens/account/routes"
 import { authRoutes } from "../screens/auth/routes"
 import { canvassingRoutes } from "../screens/canvassing/routes"
+import { connectionRoutes } from "../screens/connections/routes"
 import { inspectionRoutes } from "../screens/inspections/routes"
 import { leadRoutes } from "../screens/leads/routes"
 import { libraryRoutes } from "../screens/library/routes"
@@ -25,4 +26,5 @@ export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   libraryRoutes,
   authRoutes,
   accountRoutes,
+  connectionRoutes,
 ]

@@ -3,7 +3,9 @@ import type { ReactElement } from "react"
 
 import type { Schemas } from "../../api/types"
 import { FollowUpBadge } from "../follow-ups/follow-up-badge"
+import { HandoffBadge } from "../handoff/handoff-badge"
 import { SyncState } from "../sync/sync-state"
+import { UnreadTextsBadge } from "../texting/unread-marks"
 import { Badge, BadgeRow } from "../ui"
 
 /** The badges of a row in the Leads list. */
@@ -11,9 +13,11 @@ export function LeadBadges({ lead }: { lead: Schemas["LeadSummary"] }): ReactEle
   return (
     <BadgeRow>
       <Badge label={LEAD_TYPE_LABELS[lead.type]} />
+      <UnreadTextsBadge count={lead.unreadTextCount} />
       {lead.isArchived && <Badge label="Archived" icon="archive" />}
       {lead.followUpOn && !lead.isArchived ? <FollowUpBadge followUpOn={lead.followUpOn} /> : null}
       {lead.qualified && <Badge label="Qualified" tone="success" icon="check" />}
+      <HandoffBadge status={lead.handoffStatus} />
       <SyncState id={lead.id} />
     </BadgeRow>
   )

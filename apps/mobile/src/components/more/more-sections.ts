@@ -1,5 +1,6 @@
 import type { ComponentType } from "react"
 
+import { ConnectionsSection } from "../connections/connections-section"
 import { AccountSection } from "./account-section"
 import { CompanySection } from "./company-section"
 import { SyncSection } from "./sync-section"
@@ -7,6 +8,7 @@ import { SyncSection } from "./sync-section"
 /** The sections of More, from top to bottom. A section renders null for a role that it excludes. */
 export const MORE_SECTIONS: Record<string, ComponentType> = {
   company: CompanySection,
+  connections: ConnectionsSection,
   sync: SyncSection,
   account: AccountSection,
 }

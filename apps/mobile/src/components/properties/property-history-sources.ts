@@ -1,5 +1,6 @@
 import type { Schemas } from "../../api/types"
 import { listVisitHistory } from "../canvassing/visit-history-entry"
+import { listHandoffHistory } from "../handoff/handoff-history-entry"
 import { listInspectionHistory } from "../inspections/inspection-history-entry"
 import { listScanHistory } from "../scans/scan-history-entry"
 import type { HistoryEntry } from "./history-entry"
@@ -12,4 +13,5 @@ export const PROPERTY_HISTORY_SOURCES: readonly HistorySource[] = [
   listInspectionHistory,
   listScanHistory,
   listVisitHistory,
+  listHandoffHistory,
 ]

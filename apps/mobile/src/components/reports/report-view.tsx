@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
+import { ReportHandoffButton } from "../handoff/handoff-buttons"
 import { formatDateTime, Screen, Text } from "../ui"
 import { MaterialsEstimate } from "./materials-estimate"
 import type { ReportDocument } from "./report-document"
@@ -60,7 +61,12 @@ export function ReportView({ report }: { report: ReportDocument }): ReactElement
 
 /** The bottom bar: what a user can do with the report. */
 function ReportActions({ report }: { report: ReportDocument }): ReactElement {
-  return <SharePdfButton reportId={report.id} />
+  return (
+    <>
+      <ReportHandoffButton reportId={report.id} />
+      <SharePdfButton reportId={report.id} />
+    </>
+  )
 }
 
 /** What follows the findings. */

@@ -1,13 +1,15 @@
 import { getLeadTitle } from "@wythe/domain/leads"
 import type { ReactElement } from "react"
 import { View } from "react-native"
+import { useKeyboardState } from "react-native-keyboard-controller"
 
+import { LeadHandoffButton } from "../../components/handoff/handoff-buttons"
 import { ArchivedLeadBanner, LeadMenu } from "../../components/leads/lead-menu"
 import { getLeadSubtitle } from "../../components/leads/lead-row"
 import { LeadToggles } from "../../components/leads/lead-toggles"
 import { LEAD_WORKSPACE_TABS } from "../../components/leads/lead-workspace-tabs"
 import { MissingRecordScreen } from "../../components/records/missing-record-screen"
-import { IconButton, Screen, Tabs } from "../../components/ui"
+import { cn, IconButton, Screen, Tabs } from "../../components/ui"
 import { useCallLead } from "../../hooks/leads/use-call-lead"
 import { useDetail } from "../../hooks/sync/use-records"
 import type { ScreenProps } from "../../navigation/types"
@@ -17,6 +19,7 @@ export function LeadWorkspaceScreen({
   navigation,
 }: ScreenProps<"LeadWorkspace">): ReactElement {
   const callLead = useCallLead()
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
   // After a merge, lead.id differs from the route's leadId; everything below uses lead.id.
   const { data: lead, ...status } = useDetail("lead", route.params.leadId)
   if (!lead) return <MissingRecordScreen title="Lead" />
@@ -41,16 +44,21 @@ export function LeadWorkspaceScreen({
         </>
       }
     >
-      <View className="gap-2.5 px-4 pt-1 pb-1">
+      {/* On a small phone, the keyboard would leave no room for the thread or the notes. */}
+      <View className={cn("gap-2.5 px-4 pt-1 pb-1", isKeyboardVisible && "hidden")}>
         {lead.isArchived && <ArchivedLeadBanner lead={lead} />}
         <LeadToggles lead={lead} />
+        <LeadHandoffButton lead={lead} />
       </View>
       <Tabs
-        options={LEAD_WORKSPACE_TABS}
+        options={LEAD_WORKSPACE_TABS.map((tab) => ({
+          ...tab,
+          hasIndicator: tab.value === "texts" && lead.unreadTextCount > 0,
+        }))}
         value={activeTab.value}
         onChange={(tab) => navigation.setParams({ tab })}
       />
-      <activeTab.component lead={lead} status={status} />
+      <activeTab.component key={lead.id} lead={lead} status={status} />
     </Screen>
   )
 }

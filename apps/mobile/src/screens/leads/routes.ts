@@ -1,3 +1,4 @@
+import { UnreadLeadsTabBadge } from "../../components/texting/unread-marks"
 import { type FeatureRoutes, FIELD_ROLES } from "../../navigation/types"
 import { CsvImportScreen } from "./csv-import-screen"
 import { EditLeadScreen } from "./edit-lead-screen"
@@ -23,6 +24,7 @@ export const leadRoutes: FeatureRoutes = {
     icon: "users",
     roles: FIELD_ROLES,
     component: LeadListScreen,
+    badge: UnreadLeadsTabBadge,
     emptyDetail: {
       title: "No lead selected",
       message: "Choose a lead to see its activity and notes.",
