@@ -38,7 +38,7 @@ function pasteBeyondLine(
 function createCloseUp(library: PhotoLibrary, random: Random): Sample {
   const { maskedWalls, boxedPhotos, soundWalls } = library
   const sources = random.getBoolean(0.12)
-    ? [drawWall(SIDE * 1.5, random.getBoolean(), random)]
+    ? [drawWall(SIDE * 2, random.getBoolean(), random)]
     : random.pickItem([random.pickItem(maskedWalls), boxedPhotos, soundWalls])
   const wall = cropView(random.pickItem(sources), 0.6, pickAngle(random), random)
   if (random.getBoolean(0.2)) drawRandomCrack(wall, random)
@@ -54,7 +54,7 @@ function createCloseUp(library: PhotoLibrary, random: Random): Sample {
 function drawBuilding(library: PhotoLibrary, random: Random): Sample {
   const wallOptions = { side: SIDE, step: random.getUniform(2, 5), angle: 0 }
   const building = cropSample(random.pickItem(library.soundWalls), wallOptions, random)
-  const bayWidth = random.getUniform(14, 34)
+  const bayWidth = random.getUniform(9, 23)
   const storyHeight = bayWidth * random.getUniform(1, 1.5)
   const slope = random.getUniform(-0.2, 0.2)
   const [frameLevel, glassLevel] = [random.getUniform(120, 250), random.getLogUniform(15, 130)]
@@ -66,7 +66,7 @@ function drawBuilding(library: PhotoLibrary, random: Random): Sample {
       0.28 * storyHeight - Math.abs(((y + SIDE + slope * x) % storyHeight) - storyHeight / 2),
     )
     if (inset > 0)
-      blendPixel(building, pixelIndex, inset > 1.2 ? glassColor : frameColor, Math.min(inset, 0.9))
+      blendPixel(building, pixelIndex, inset > 0.9 ? glassColor : frameColor, Math.min(inset, 0.9))
   })
   const scene = cropScene(library, 0.7, random)
   for (const angle of [0, Math.PI / 2, Math.PI, -1.1, -2]) {
@@ -80,7 +80,7 @@ export function createCloseUpBatch(library: PhotoLibrary, random: Random): Close
   return Array.from({ length: 2 * SAMPLES_PER_CLASS }, (_, index) => {
     const isCloseUp = index < SAMPLES_PER_CLASS
     const createDistantView = (): Sample =>
-      random.getBoolean(0.15) ? drawBuilding(library, random) : cropScene(library, 0.55, random)
+      random.getBoolean(0.15) ? drawBuilding(library, random) : cropScene(library, 0.65, random)
     const sample = isCloseUp ? createCloseUp(library, random) : createDistantView()
     if (random.getBoolean(0.15)) castShadow(sample, random)
     varyColors(sample, random)

@@ -58,7 +58,11 @@ function createBaseSample(
     case "masked":
       return crop(random.pickItem(library.maskedWalls), 0.7, 1.6)
     case "boxed":
-      return crop(library.boxedPhotos, 0.9, 1.4)
+      return crop(
+        library.boxedPhotos.length > 0 ? library.boxedPhotos : random.pickItem(library.maskedWalls),
+        0.9,
+        1.4,
+      )
     case "sound":
       return crop(library.soundWalls, 0.55, 1.4)
     case "falseAlarm":

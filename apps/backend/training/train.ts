@@ -47,9 +47,9 @@ async function trainCloseUpNetwork(
   options: TrainingOptions,
 ): Promise<void> {
   const library = await readPhotoLibrary(dataDirectories, {
-    cracked: [128],
-    soundWalls: [144],
-    scenes: [192],
+    cracked: [88],
+    soundWalls: [104],
+    scenes: [128],
   })
   if (library.scenes.length === 0) {
     throw new Error(
@@ -68,7 +68,7 @@ async function trainCloseUpNetwork(
 
 const TRAINERS = {
   crack: { train: trainCrackNetwork, defaultStepCount: 7000 },
-  "close-up": { train: trainCloseUpNetwork, defaultStepCount: 2500 },
+  "close-up": { train: trainCloseUpNetwork, defaultStepCount: 6000 },
 }
 
 const command = new Command("train")

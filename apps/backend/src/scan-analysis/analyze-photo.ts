@@ -13,8 +13,8 @@ type RejectionStatus = Exclude<PhotoAnalysisStatus, "analyzed">
 const MAX_SIDE = 768
 const MAX_SUGGESTION_COUNT = 3
 const MIN_BRIGHTNESS = 30
-const MIN_SHARPNESS = 0.19
-const MIN_CLOSE_UP_PROBABILITY = 0.3
+const MIN_SHARPNESS = 0.17
+const MIN_CLOSE_UP_PROBABILITY = 0.15
 
 const REJECTION_MESSAGES: Record<RejectionStatus, string> = {
   too_dark: "This photo is too dark to check. Retake it in daylight or with the flash on.",

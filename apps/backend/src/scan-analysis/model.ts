@@ -10,7 +10,7 @@ import {
   runCloseUpNetwork,
   runCrackNetwork,
 } from "./networks"
-import { type Raster, resizeRaster } from "./raster"
+import { openRaster, type Raster, renderRaster, resizeRaster } from "./raster"
 import { applyLayer, readWeights, startTensorBackend } from "./weights"
 
 export type ScanModel = { crackWeights: tf.NamedTensorMap; closeUpWeights: tf.NamedTensorMap }
@@ -37,7 +37,9 @@ function predictProbabilities(
 }
 
 export async function predictCloseUpProbability(model: ScanModel, photo: Raster): Promise<number> {
-  const thumbnail = await resizeRaster(photo, CLOSE_UP_INPUT_SIDE, CLOSE_UP_INPUT_SIDE)
+  const thumbnail = await renderRaster(
+    openRaster(photo).resize(CLOSE_UP_INPUT_SIDE, CLOSE_UP_INPUT_SIDE, { fit: "cover" }),
+  )
   return predictProbabilities(runCloseUpNetwork, model.closeUpWeights, thumbnail)[0] ?? 0
 }
 

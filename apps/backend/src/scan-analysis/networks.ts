@@ -6,7 +6,7 @@ import type { Raster } from "./raster"
 export const INPUT_SIDE_MULTIPLE = 16
 /** The crack network outputs one logit for each square cell of this many pixels a side. */
 export const CELL_SIDE = 4
-export const CLOSE_UP_INPUT_SIDE = 96
+export const CLOSE_UP_INPUT_SIDE = 64
 
 export type Layer = {
   name: string
