@@ -4,16 +4,33 @@ import Markdown, { type ASTNode, type RenderRules } from "react-native-markdown-
 
 import { cn, Icon, Text } from "../ui"
 
+const COLUMN_WEIGHT = { min: 9, max: 22 }
+
 function hasAncestor(ancestors: ASTNode[], type: string): boolean {
   return ancestors.some((ancestor) => ancestor.type === type)
 }
 
-function renderCell(node: ASTNode, children: ReactNode[]): ReactElement {
+function getText(node: ASTNode): string {
+  return node.type === "text" ? node.content : node.children.map(getText).join("")
+}
+
+/** Gives a column a share of the table's width that follows its longest cell. */
+function getColumnWeight(ancestors: ASTNode[], columnIndex: number): number {
+  const sections = ancestors.find((ancestor) => ancestor.type === "table")?.children ?? []
+  const cells = sections
+    .flatMap((section) => section.children)
+    .flatMap((row) => row.children[columnIndex] ?? [])
+  const longestLength = Math.max(...cells.map((cell) => getText(cell).length))
+  return Math.min(COLUMN_WEIGHT.max, Math.max(COLUMN_WEIGHT.min, longestLength))
+}
+
+function renderCell(node: ASTNode, children: ReactNode[], ancestors: ASTNode[]): ReactElement {
   return (
     <View
       key={node.key}
       role={node.type === "th" ? "columnheader" : "cell"}
-      className="flex-1 py-2.5"
+      className="py-2.5"
+      style={{ flex: getColumnWeight(ancestors, node.index) }}
     >
       {children}
     </View>
@@ -29,7 +46,7 @@ const RULES: RenderRules = {
   ),
   heading2: (node) => (
     <Text key={node.key} variant="heading" headingLevel={2} className="pt-3">
-      {node.children[0]?.children.map((child) => child.content)}
+      {getText(node)}
     </Text>
   ),
   paragraph: (node, children) => <View key={node.key}>{children}</View>,
@@ -67,7 +84,7 @@ const RULES: RenderRules = {
     </View>
   ),
   blockquote: (node, children) => (
-    <View key={node.key} className="bg-warning-tint flex-row gap-3 rounded-lg p-4">
+    <View key={node.key} className="flex-row gap-3 rounded-lg bg-warning-tint p-4">
       <View className="pt-0.5">
         <Icon name="alert-triangle" color="warning" />
       </View>
@@ -75,7 +92,7 @@ const RULES: RenderRules = {
     </View>
   ),
   table: (node, children) => (
-    <View key={node.key} role="table" className="border-border overflow-hidden rounded-lg border">
+    <View key={node.key} role="table" className="overflow-hidden rounded-lg border border-border">
       {children}
     </View>
   ),
@@ -85,7 +102,7 @@ const RULES: RenderRules = {
       role="row"
       className={cn(
         "flex-row gap-3 px-3",
-        hasAncestor(ancestors, "thead") ? "bg-muted" : "border-border border-t",
+        hasAncestor(ancestors, "thead") ? "bg-muted" : "border-t border-border",
       )}
     >
       {children}

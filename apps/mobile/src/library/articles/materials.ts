@@ -42,7 +42,7 @@ These are 28-day laboratory strengths, not pass marks for field samples. A job s
     {
       slug: "brick-and-block-sizes",
       title: "Brick and block sizes",
-      summary: "Nominal sizes, coursing and units per square foot",
+      summary: "Nominal sizes and units per square foot",
       standards: ["BIA Technical Notes 10 and 9", "CMHA TEK 4-2A", "ASTM C216 and C90"],
       body: `
 A nominal size is the unit plus one joint. Lay out and estimate from nominal sizes: three modular courses make exactly **8 in.**
