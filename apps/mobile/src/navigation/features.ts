@@ -10,6 +10,7 @@ import { propertyRoutes } from "../screens/properties/routes"
 import { qaRoutes } from "../screens/qa/routes"
 import { reportRoutes } from "../screens/reports/routes"
 import { scanRoutes } from "../screens/scans/routes"
+import { toolRoutes } from "../screens/tools/routes"
 import type { FeatureRoutes } from "./types"
 
 /** Every feature's routes. Tabs appear in this order. */
@@ -24,6 +25,7 @@ export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   reportRoutes,
   moreRoutes,
   libraryRoutes,
+  toolRoutes,
   authRoutes,
   accountRoutes,
   connectionRoutes,
