@@ -1,5 +1,3 @@
-import { setMaxListeners } from "node:events"
-
 import { afterAll, beforeAll, expect, test } from "vitest"
 
 import { createApi, signInAsAdmin } from "../support/admin"
@@ -14,9 +12,6 @@ import { runSimulation } from "./simulation"
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 1)
 const OPERATION_COUNT = Number(process.env.SIMULATION_OPERATION_COUNT ?? 600)
-
-// Each request of a device listens to its engine's abort signal.
-setMaxListeners(100)
 
 let database: TestDatabase
 let server: ServerProcess
@@ -63,7 +58,7 @@ test("leaves every created record on the server, under its own id or as an alias
   const storedKeys = new Set<string>()
   for (const table of new Set(expectedRows.map((row) => row.table))) {
     const rows = await database.query(
-      `select id from ${table} union select alias_id from record_aliases join ${table} on id = target_id`,
+      `select id::text from ${table} union select alias_id::text from record_aliases join ${table} on id::text = target_id::text`,
     )
     for (const { id } of rows) storedKeys.add(`${table} ${id}`)
   }

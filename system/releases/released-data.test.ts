@@ -90,10 +90,18 @@ describe.each(readdirSync(SAMPLE_DIRECTORY))("data stored by release %s", (fileN
   })
 
   test("sends the whole outbox of a phone", async () => {
+    // The outbox is stored under the address that the phone knew the server by.
     const realFetch = globalThis.fetch
-    vi.stubGlobal("fetch", (input: Request | string, init?: RequestInit) => {
+    vi.stubGlobal("fetch", async (input: Request | string, init?: RequestInit) => {
       const request = new Request(input, init)
-      return realFetch(new Request(request.url.replace(SERVER_URL, server.url), request))
+      const { method, headers } = request
+      const body = request.body && (await request.arrayBuffer())
+      return realFetch(request.url.replace(SERVER_URL, server.url), {
+        method,
+        headers,
+        body,
+        signal: init?.signal,
+      })
     })
     const device = new FakeDevice()
     await device.keyValueStore.write(sample.phoneValues)
@@ -108,9 +116,9 @@ describe.each(readdirSync(SAMPLE_DIRECTORY))("data stored by release %s", (fileN
 
     expect(outbox.operations.get()).toHaveLength(sample.operationCount)
     await waitUntil(() =>
-      expect(outbox.operations.get().map(({ type, rejection }) => ({ type, rejection }))).toEqual(
-        [],
-      ),
+      expect(
+        outbox.operations.get().map(({ type, status, rejection }) => ({ type, status, rejection })),
+      ).toEqual([]),
     )
   })
 })
