@@ -1,10 +1,11 @@
 import { randomUUID } from "node:crypto"
 
-import { addDays, formatISO } from "date-fns"
+import { addDays } from "date-fns"
 
 import { type StoredFile, storeFile } from "../../src/attachments/files"
 import { createAttachment } from "../../src/attachments/owner-service"
 import { prepareFile } from "../../src/attachments/prepare-file"
+import { getCompany } from "../../src/companies/service"
 import type { LeadChanges } from "../../src/leads/schemas"
 import { updateLead } from "../../src/leads/update-service"
 import { recordQuoteRequest } from "../../src/quote-form/submit-service"
@@ -13,11 +14,11 @@ import { storeSeedPhoto } from "./photos"
 import { DAY, HOUR, runInPast, type SeedContext } from "./seed-context"
 import { createToneWav } from "./tone"
 
-function getDayFromToday(dayCount: number): string {
-  return formatISO(addDays(Date.now(), dayCount), { representation: "date" })
-}
-
 async function seedFollowUps(seed: SeedContext, leadIds: LeadIds): Promise<void> {
+  const { timeZone } = await runInPast(seed, "admin", 0, getCompany)
+  // Canadian English writes a date as YYYY-MM-DD.
+  const getDayFromToday = (dayCount: number): string =>
+    addDays(Date.now(), dayCount).toLocaleDateString("en-CA", { timeZone })
   const assignedToId = seed.logins.field.member.id
   const changesByLead: [string, number, LeadChanges][] = [
     [leadIds.tom, 3 * HOUR, { assignedToId, followUpOn: getDayFromToday(0) }],

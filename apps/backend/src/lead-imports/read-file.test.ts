@@ -37,6 +37,7 @@ test.each([
   ["a dated footer", "Name,Phone\nAna Peña,6105550101\nBo Li,6105550102\n\nAs of March 16 2026"],
   ["mixed line endings", "Name,Phone\r\nAna Peña,6105550101\rBo Li,6105550102\n"],
   ["a repeated header", "Name,Phone\nAna Peña,6105550101\nName,Phone\nBo Li,6105550102"],
+  ["a stray NUL character", "Name,Phone\nAna\0 Peña,6105550101\nBo Li,6105550102"],
   ["no header", "Ana Peña,6105550101\nBo Li,6105550102"],
   ["unknown headers", "Nombre|Teléfono\nAna Peña|6105550101\nBo Li|6105550102"],
   ["the export's apostrophes", "name,phoneE164\nAna Peña,'+16105550101\nBo Li,'+16105550102"],
@@ -101,6 +102,12 @@ test("takes no part of the billing address for the job's", async () => {
   )
 
   expect(rowLeads[0]?.address).toBe("9 Elm St")
+})
+
+test("restores a ZIP code that was saved as a decimal number", async () => {
+  const { rowLeads } = await planText("Name,Phone,Street,ZIP\nAna,6105550101,9 Elm St,8034.0")
+
+  expect(rowLeads[0]?.address).toBe("9 Elm St, 08034")
 })
 
 test("accepts exactly 5,000 rows", async () => {

@@ -45,19 +45,20 @@ function readName({ firstName, lastName, name, company }: ValuesByField): string
   return (fullestName || (company?.[0] ?? "")).replace(/\s+/g, " ").normalize()
 }
 
+/** A spreadsheet that takes a ZIP code for a number drops its leading zeros, and may add decimals. */
+function restorePostalCode(text: string): string {
+  return /^(\d{3,5})(?:[.,]0+)?$/.exec(text)?.[1]?.padStart(POSTAL_CODE_LENGTH, "0") ?? text
+}
+
 function readAddress({ street, unit, city, state, postalCode }: ValuesByField): string {
   if (!street) return ""
   const stateText = state?.[0] ?? ""
-  const postalText = postalCode?.[0] ?? ""
   return formatAddress({
     street: street[0]?.replace(/,?\n+/g, ", "),
     unit: unit?.[0],
     city: city?.[0],
     state: findStateCode(stateText) ?? stateText,
-    // A spreadsheet drops the leading zeros of a ZIP code.
-    postalCode: /^\d{3,4}$/.test(postalText)
-      ? postalText.padStart(POSTAL_CODE_LENGTH, "0")
-      : postalText,
+    postalCode: restorePostalCode(postalCode?.[0] ?? ""),
   })
 }
 

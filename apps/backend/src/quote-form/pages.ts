@@ -63,7 +63,7 @@ eta.loadTemplate(
   "@form",
   `<% layout("@page") %>
 <h1>Request a quote</h1>
-<p class="lead">Tell us about the job and we’ll get back to you.</p>
+<p class="lead">Tell us about the job. We’ll be in touch.</p>
 <% if (Object.keys(it.errors).length > 0) { %>
 <p class="alert" role="alert">
   <strong>Your request was not sent.</strong>

@@ -20,7 +20,7 @@ export const STYLESHEET = `
 body {
   max-width: 34rem; margin: 0 auto; padding: 0 1.25rem 2rem;
   background: var(--background); color: var(--foreground);
-  font: 1rem/1.45 Inter, system-ui, sans-serif; overflow-wrap: anywhere;
+  font: 1rem/1.45 -apple-system, Roboto, "Segoe UI", Arial, sans-serif; overflow-wrap: anywhere;
 }
 small { display: block; color: var(--muted-foreground); font-size: .875rem; }
 :focus-visible { outline: 2px solid var(--foreground); outline-offset: 1px; }

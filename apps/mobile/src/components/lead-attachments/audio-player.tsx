@@ -77,6 +77,7 @@ function PlayerControls({ uri, onRetry }: { uri: string; onRetry: () => void }):
         <IconButton
           icon={{ material: "rewind-10" }}
           accessibilityLabel={`Back ${SKIP_SECONDS} seconds`}
+          disabled={durationSeconds === 0}
           onPress={() => seekTo(currentTime - SKIP_SECONDS)}
         />
         <IconButton
@@ -88,6 +89,7 @@ function PlayerControls({ uri, onRetry }: { uri: string; onRetry: () => void }):
         <IconButton
           icon={{ material: "fast-forward-10" }}
           accessibilityLabel={`Forward ${SKIP_SECONDS} seconds`}
+          disabled={durationSeconds === 0}
           onPress={() => seekTo(currentTime + SKIP_SECONDS)}
         />
       </View>

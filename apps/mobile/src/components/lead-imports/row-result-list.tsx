@@ -37,15 +37,13 @@ export function RowResultList({ report, isPreview }: RowResultListProps): ReactE
   )
 
   const header = (
-    <View className="border-border gap-4 border-b px-4 pt-3 pb-4">
+    <View className="gap-4 border-b border-border px-4 pt-3 pb-4">
       <View className="gap-1">
         <Text variant="heading" headingLevel={2}>
           {isPreview ? "Preview" : "Import finished"}
         </Text>
         <Text color="muted-foreground">
-          {isPreview
-            ? "Nothing is saved yet. Tap a count to see its rows."
-            : "Tap a count to see its rows."}
+          {isPreview ? "Nothing is saved until you tap Import." : "Tap a count to see its rows."}
         </Text>
       </View>
       <View role="tablist" className="flex-row gap-2">
