@@ -116,7 +116,7 @@ describe("photos that are not analyzed", () => {
   test.each([
     ["too_dark", "an underexposed photo", () => sharp(crackedWall).linear(0.1).toBuffer()],
     ["too_blurred", "an unfocused photo", () => sharp(crackedWall).blur(8).toBuffer()],
-    ["too_blurred", "a photo of one pixel", () => sharp(crackedWall).resize(1, 1).toBuffer()],
+    ["too_blurred", "a thumbnail", () => sharp(crackedWall).resize(40, 30).toBuffer()],
     ["not_masonry_close_up", "a whole house", drawHouse],
     ["unreadable", "a truncated JPEG", () => crackedWall.subarray(0, crackedWall.length / 2)],
     ["unreadable", "a text file", () => Buffer.from("not a photo")],

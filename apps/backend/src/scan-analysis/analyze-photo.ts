@@ -11,6 +11,7 @@ import type { PhotoAnalysis, PhotoAnalysisStatus, Suggestion, SuggestionKind } f
 type RejectionStatus = Exclude<PhotoAnalysisStatus, "analyzed">
 
 const MAX_SIDE = 768
+const MIN_SIDE = 96
 const MAX_SUGGESTION_COUNT = 3
 const MIN_BRIGHTNESS = 30
 const MIN_SHARPNESS = 0.17
@@ -47,6 +48,7 @@ async function findRejectionStatus(
   photo: Raster,
 ): Promise<RejectionStatus | null> {
   if (measureBrightness(photo) < MIN_BRIGHTNESS) return "too_dark"
+  if (Math.min(photo.width, photo.height) < MIN_SIDE) return "too_blurred"
   if (measureSharpness(photo) < MIN_SHARPNESS) return "too_blurred"
   const closeUpProbability = await predictCloseUpProbability(model, photo)
   return closeUpProbability < MIN_CLOSE_UP_PROBABILITY ? "not_masonry_close_up" : null
