@@ -38,6 +38,7 @@ const TOOL_CASES: {
 test("uses every tool offline", async ({ page, openApp }) => {
   test.slow()
   await openApp("/more")
+  await page.getByRole("button", { name: /^Tools/ }).waitFor()
   await goOffline(page)
   await page.getByRole("button", { name: /^Tools/ }).tap()
 
@@ -54,6 +55,7 @@ test("uses every tool offline", async ({ page, openApp }) => {
 
 test("finds and opens an article offline", async ({ page, openApp }) => {
   await openApp("/more")
+  await page.getByRole("button", { name: /^Tools/ }).waitFor()
   await goOffline(page)
 
   await page.getByRole("button", { name: /^Reference library/ }).tap()
