@@ -19,7 +19,6 @@ type RegionCanvasProps = {
 export function RegionCanvas({ view, aspectRatio, onChange }: RegionCanvasProps): ReactElement {
   const windowSize = useWindowDimensions()
   const [containerSize, setContainerSize] = useState<Size>(windowSize)
-  const [dragStart, setDragStart] = useState<Point>()
   const size = fitContainer(aspectRatio, containerSize)
 
   const normalizePoint = ({ x, y }: Point): Point => ({ x: x / size.width, y: y / size.height })
@@ -28,15 +27,11 @@ export function RegionCanvas({ view, aspectRatio, onChange }: RegionCanvasProps)
     .withTestId("mark-region")
     .runOnJS(true)
     .minDistance(0)
-    .onBegin((event) => {
-      const point = normalizePoint(event)
-      setDragStart(point)
-      onChange(createRectangle(point, point))
+    .onBegin((event) => onChange(createRectangle(normalizePoint(event), normalizePoint(event))))
+    .onUpdate(({ x, y, translationX, translationY }) => {
+      const start = { x: x - translationX, y: y - translationY }
+      onChange(createRectangle(normalizePoint(start), normalizePoint({ x, y })))
     })
-    .onUpdate((event) => {
-      if (dragStart) onChange(createRectangle(dragStart, normalizePoint(event)))
-    })
-    .onFinalize(() => setDragStart(undefined))
 
   return (
     <View

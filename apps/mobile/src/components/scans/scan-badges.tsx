@@ -1,7 +1,8 @@
+import { getHighestSeverity } from "@wythe/domain/conditions"
 import type { ReactElement } from "react"
 
 import type { ScanSummary } from "../../sync/entities/scan"
-import { SeverityCountBadges } from "../reports/severity-badges"
+import { SEVERITY_STYLES } from "../reports/severity-badges"
 import { SyncState } from "../sync/sync-state"
 import { Badge, type BadgeProps, BadgeRow } from "../ui"
 
@@ -18,10 +19,16 @@ function getStatusBadge({ status, completedAt, unreviewedCount }: ScanSummary): 
 }
 
 export function ScanBadges({ scan }: { scan: ScanSummary }): ReactElement {
+  const severity = getHighestSeverity(scan.severityCounts)
   return (
     <BadgeRow>
       <Badge {...getStatusBadge(scan)} />
-      <SeverityCountBadges severityCounts={scan.severityCounts} />
+      {severity && (
+        <Badge
+          label={`${scan.severityCounts[severity]} ${severity}`}
+          {...SEVERITY_STYLES[severity]}
+        />
+      )}
       <SyncState id={scan.id} />
     </BadgeRow>
   )

@@ -3,10 +3,12 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { useFindingEditor } from "../../hooks/inspections/use-finding-editor"
+import { useErrorToast } from "../../hooks/records/use-error-toast"
 import { type Finding, useSaveFinding } from "../../hooks/scans/use-save-finding"
 import type { Scan } from "../../sync/entities/scan"
 import { FindingFields } from "../inspections/finding-fields"
 import { RejectionNotice } from "../inspections/rejection-notice"
+import type { Assembly } from "../inspections/sections"
 import { Banner, Button, FormScreen, useDiscardGuard } from "../ui"
 import { CrackWidthField } from "./crack-width-field"
 import { FindingViewsField } from "./finding-views-field"
@@ -18,6 +20,15 @@ type ScanFindingFormProps = {
   onClose: () => void
 }
 
+/** The shared finding fields name the assembly; a scan's finding has its `sectionId` instead. */
+function omitAssembly({
+  assembly: _assembly,
+  assemblyKind: _assemblyKind,
+  ...finding
+}: Finding & Assembly): Finding {
+  return finding
+}
+
 export function ScanFindingForm({
   scan,
   section,
@@ -25,17 +36,19 @@ export function ScanFindingForm({
   onClose,
 }: ScanFindingFormProps): ReactElement {
   const saveFinding = useSaveFinding(scan.id)
+  const showError = useErrorToast()
   const { fields, fieldErrors, saveError, editFields } = useFindingEditor(
     { ...finding, assembly: section.name, assemblyKind: section.assemblyKind },
-    ([{ assembly: _assembly, assemblyKind: _assemblyKind, ...editedFinding }]) =>
-      saveFinding(editedFinding),
+    ([editedFields]) => saveFinding(omitAssembly(editedFields)),
   )
-  const isUnsaved = saveError !== null || Object.keys(fieldErrors).length > 0
-  useDiscardGuard(isUnsaved)
+  const isValid = Object.keys(fieldErrors).length === 0
+  const isUnsaved = saveError !== null || !isValid
+  const { allowLeaving } = useDiscardGuard(isUnsaved)
   const isCrack = /crack/i.test(fields.title) || fields.crackWidthInches !== null
 
-  function reviewFinding(reviewStatus: ReviewStatus): void {
-    editFields({ reviewStatus })
+  async function reviewFinding(reviewStatus: ReviewStatus): Promise<void> {
+    await saveFinding({ ...(isValid ? omitAssembly(fields) : finding), reviewStatus })
+    allowLeaving()
     onClose()
   }
 
@@ -60,12 +73,13 @@ export function ScanFindingForm({
               label="Dismiss"
               variant="outline"
               className="flex-1"
-              onPress={() => reviewFinding("dismissed")}
+              onPress={() => void reviewFinding("dismissed").catch(showError)}
             />
             <Button
               label={fields.reviewStatus === "confirmed" ? "Done" : "Confirm"}
               className="flex-1"
-              onPress={() => reviewFinding("confirmed")}
+              disabled={!isValid}
+              onPress={() => void reviewFinding("confirmed").catch(showError)}
             />
           </View>
         </>

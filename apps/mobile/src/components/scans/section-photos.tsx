@@ -4,7 +4,7 @@ import { View } from "react-native"
 
 import type { Scan } from "../../sync/entities/scan"
 import { PhotoStrip } from "../photos/photo-strip"
-import { Banner, Button } from "../ui"
+import { Banner, Button, Text } from "../ui"
 
 type SectionPhotosProps = { scan: Scan; section: ScanSection; onAddFinding: () => void }
 
@@ -26,6 +26,11 @@ export function SectionPhotos({ scan, section, onAddFinding }: SectionPhotosProp
 
   return (
     <View className="gap-3 pt-1 pb-4">
+      {findings.length > 0 && (
+        <Text variant="overline" className="-mb-1 px-4">
+          All photos
+        </Text>
+      )}
       <PhotoStrip
         subject={section.name}
         photos={photos.map(({ id, analysis }) => ({

@@ -1,4 +1,6 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { State } from "react-native-gesture-handler"
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
 import {
   ANALYZED,
@@ -112,6 +114,45 @@ test("applies the severity that a measured crack width proposes", async () => {
 
   await waitFor(() =>
     expect(scan.findings).toMatchObject([{ crackWidthInches: 0.25, severity: "high" }]),
+  )
+})
+
+test("confirms a suggestion with its edits from the form", async () => {
+  const { scan } = await renderReview()
+  await pressButton(`Edit ${TITLE}`)
+
+  await fillField("What did you find?", "Stepped crack")
+  await pressButton("Confirm")
+
+  await waitFor(() =>
+    expect(scan.findings).toMatchObject([{ title: "Stepped crack", reviewStatus: "confirmed" }]),
+  )
+})
+
+test("marks the region that is dragged across", async () => {
+  const { scan } = await renderReview({ findings: [] })
+  await pressButton("Add finding to Chimney A")
+  fireEvent(await screen.findByLabelText("Photo to mark"), "layout", {
+    nativeEvent: { layout: { width: 400, height: 300 } },
+  })
+
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId("mark-region"), [
+      { state: State.BEGAN, x: 100, y: 75 },
+      { state: State.ACTIVE, x: 120, y: 100, translationX: 20, translationY: 25 },
+      { state: State.ACTIVE, x: 300, y: 225, translationX: 200, translationY: 150 },
+    ]),
+  )
+  await pressButton("Use this area")
+  await pressButton(/Broken crown/)
+
+  await waitFor(() =>
+    expect(scan.findings[0]?.photos[0].outline).toEqual(
+      expect.arrayContaining([
+        { x: 0.25, y: 0.25 },
+        { x: 0.75, y: 0.75 },
+      ]),
+    ),
   )
 })
 
