@@ -146,7 +146,7 @@ test.describe("on the 20-photo plan", () => {
       photo,
     ])
     await getButton(page, /cut.jpg wasn’t uploaded/).click()
-    await getButton(page, "Remove").click()
+    await getButton(page, "Remove photo").click()
     await getButton(page, "Submit").click()
 
     await expect(getButton(page, "Confirm").first()).toBeVisible({ timeout: 60_000 })

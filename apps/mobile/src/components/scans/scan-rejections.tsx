@@ -18,7 +18,7 @@ export function ScanRejections({ scanId }: { scanId: string }): ReactElement {
       title: file ? "Remove this photo?" : "Discard this change?",
       message:
         "It never reached the server, so this can’t be undone. To retry it, open the bar at the top.",
-      confirmLabel: file ? "Remove" : "Discard",
+      confirmLabel: file ? "Remove photo" : "Discard change",
       isDestructive: true,
     })
     if (isConfirmed) await engine.outbox.discard(id)

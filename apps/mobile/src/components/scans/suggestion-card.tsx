@@ -31,7 +31,7 @@ export function SuggestionCard({
   const [view] = views
   const aspectRatio = view ? getAspectRatio(scan, view.attachmentId) : FRAME_ASPECT_RATIO
   return (
-    <View className="w-full max-w-xl gap-2.5 px-4 pt-1 pb-4">
+    <View className="gap-2.5 px-4 pt-1 pb-4">
       {view && (
         <PressableScale
           aria-label={`Photo 1 of ${views.length}, ${title}`}

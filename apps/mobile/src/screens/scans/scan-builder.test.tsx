@@ -112,7 +112,7 @@ test("holds Submit until a refused photo is removed, then sends the others", asy
   await screen.findByText(/Clear the problem above/)
 
   await pressButton(/wall-0.jpg wasn’t uploaded/)
-  await pressButton("Remove")
+  await pressButton("Remove photo")
 
   await waitFor(() => expect(scan.status).toBe("processing"))
 })

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native"
+import { act, screen, waitFor } from "@testing-library/react-native"
 import { State } from "react-native-gesture-handler"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
@@ -132,15 +132,15 @@ test("confirms a suggestion with its edits from the form", async () => {
 test("marks the region that is dragged across", async () => {
   const { scan } = await renderReview({ findings: [] })
   await pressButton("Add finding to Chimney A")
-  fireEvent(await screen.findByLabelText("Photo to mark"), "layout", {
-    nativeEvent: { layout: { width: 400, height: 300 } },
-  })
+  const { width, height } = (await screen.findByLabelText("Photo to mark")).props.style
+  const start = { x: width / 4, y: height / 4 }
+  const end = { x: 3 * start.x, y: 3 * start.y, translationX: width / 2, translationY: height / 2 }
 
   await act(async () =>
     fireGestureHandler(getByGestureTestId("mark-region"), [
-      { state: State.BEGAN, x: 100, y: 75 },
-      { state: State.ACTIVE, x: 120, y: 100, translationX: 20, translationY: 25 },
-      { state: State.ACTIVE, x: 300, y: 225, translationX: 200, translationY: 150 },
+      { state: State.BEGAN, ...start },
+      { state: State.ACTIVE, ...start },
+      { state: State.ACTIVE, ...end },
     ]),
   )
   await pressButton("Use this area")
