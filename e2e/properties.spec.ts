@@ -92,6 +92,7 @@ test.describe("map", () => {
     })
     await openApp("/properties")
     await showMap(page)
+    await page.getByRole("button", { name: "Zoom out" }).click()
 
     await getMap(page).getByRole("button", { name: "2 properties" }).tap()
 

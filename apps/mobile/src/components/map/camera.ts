@@ -15,7 +15,7 @@ const UNITED_STATES: CameraTarget = {
   maxZoom: 5,
 }
 const WORK_AREA_KILOMETERS = 50
-const MAX_FIT_ZOOM = 17
+const MAX_FIT_ZOOM = 18
 const ZOOM_BY_PRECISION: Record<LocationPrecision, number> = {
   pin: 19,
   address: 19,

@@ -12,6 +12,7 @@ import { hasKind } from "./paint-rules"
 
 // The app's font exists on the web. A phone's web view uses the system's.
 const FONT_FAMILY = "Inter_500Medium, system-ui, sans-serif"
+const MAX_TOWN_LINE_LENGTH = 40
 const TOWN_LABEL_PADDING = 16
 const MIN_CITY_POPULATION = 180_000
 
@@ -45,6 +46,7 @@ export function listLabelRules(palette: MapPalette): LabelRule[] {
         TOWN_LABEL_PADDING,
         new CenteredTextSymbolizer({
           ...text,
+          maxLineChars: MAX_TOWN_LINE_LENGTH,
           fill: (_zoom, feature) => (isCity(feature) ? palette.foreground : text.fill),
           font: (zoom, feature) => `500 ${isCity(feature) && zoom >= 8 ? 16 : 13}px ${FONT_FAMILY}`,
         }),
@@ -60,6 +62,7 @@ export function listLabelRules(palette: MapPalette): LabelRule[] {
         ...text,
         labelProps: (zoom) => [zoom < 6 ? "ref" : "name"],
         font: `400 13px ${FONT_FAMILY}`,
+        lineHeight: 1.5,
         textTransform: "uppercase",
       }),
     },
