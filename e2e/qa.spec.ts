@@ -149,6 +149,7 @@ test("keeps an offline Fail that arrives after the close, and applies it on a re
   await expect(getAnswer(page, "I-1", "Fail")).toBeEnabled()
   await goOffline(page)
   await getAnswer(page, "I-1", "Fail").click()
+  await expect(page.getByRole("img", { name: "pending sync" })).toBeVisible()
   await api.post(`/qa-records/${recordId}/close`, { revision })
   await goOnline(page)
 
@@ -183,6 +184,7 @@ test("shows a record to a reviewer once it is assigned, and takes their signatur
 test("resumes at the last answered item", async ({ page, openApp, api }) => {
   await openApp(`/qa/${await createQaRecord(api, ITEM_CODES.slice(0, 150))}`)
   await passNextItem(page, "III-33")
+  await expect(page.getByText("Open · 151 of 219")).toBeVisible()
 
   await page.reload()
 

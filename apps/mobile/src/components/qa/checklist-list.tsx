@@ -77,11 +77,12 @@ export function ChecklistList({
   }, [isLoaded, target])
 
   const answerItem = useCallback(
-    (request: EditRequest) =>
-      saveEdits([request]).then(
-        () => rememberItem(request.itemCode),
-        (error: unknown) => showToast({ message: getErrorMessage(error), isError: true }),
-      ),
+    async (request: EditRequest) => {
+      rememberItem(request.itemCode)
+      await saveEdits([request]).catch((error: unknown) =>
+        showToast({ message: getErrorMessage(error), isError: true }),
+      )
+    },
     [saveEdits, rememberItem, showToast],
   )
 

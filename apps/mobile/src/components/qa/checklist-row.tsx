@@ -65,22 +65,20 @@ export const ChecklistRow = memo(function ChecklistRow(props: ChecklistRowProps)
             </Text>
           ) : null}
         </View>
-        <View className="min-w-14 items-end gap-1.5 pt-0.5">
-          <Text variant="caption">{item.code}</Text>
+        <View className="min-w-16 items-end gap-1.5 pt-0.5">
           <View className="flex-row items-center gap-1.5">
             {isPending && (
               <View role="img" accessible aria-label="pending sync">
                 <Icon name="upload-cloud" size={16} color="muted-foreground" />
               </View>
             )}
-            {canEdit && (
-              <Icon
-                name={item.measure ? { material: "ruler" } : "edit-3"}
-                size={16}
-                color="muted-foreground"
-              />
-            )}
+            <Text variant="caption">{item.code}</Text>
           </View>
+          {canEdit && (
+            <Text variant="caption" color="foreground" className="font-medium underline">
+              {item.measure ? "Measure" : "Note"}
+            </Text>
+          )}
         </View>
       </Pressable>
       <AnswerButtons

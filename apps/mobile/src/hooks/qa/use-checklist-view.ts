@@ -5,9 +5,10 @@ import {
   type QaPart,
 } from "@wythe/domain/qa"
 import { useCallback, useMemo, useState } from "react"
+import { z } from "zod"
 
 import { createSearchTextCache, filterByQuery } from "../records/search-text"
-import { usePreference } from "../sync/use-stored-value"
+import { useSyncEngine } from "../sync/use-sync-engine"
 import type { QaWorkspace } from "./use-qa-workspace"
 
 export type ChecklistFilter = "all" | "unanswered" | "failed"
@@ -44,14 +45,22 @@ export function useChecklistView(
   { record, template, responses }: QaWorkspace,
   link: { itemCode?: string },
 ): ChecklistView {
-  const [lastItemCode, rememberItem] = usePreference<string | null>(
-    `qa.lastItem:${record.id}`,
-    null,
+  // Not usePreference: its subscription would render the screen again on every answer.
+  const { preferences } = useSyncEngine()
+  const preferenceName = `qa.lastItem:${record.id}`
+  const readLastItemCode = (): string | null =>
+    z.string().safeParse(preferences.get(preferenceName)).data ?? null
+  const rememberItem = useCallback(
+    (itemCode: string) => preferences.set(preferenceName, itemCode),
+    [preferences, preferenceName],
   )
+  const [resumedItemCode] = useState(readLastItemCode)
   const getPart = (itemCode: string | null): QaPart =>
     template.itemsByCode.get(itemCode ?? "")?.part ?? "I"
-  const [part, setPart] = useState(getPart(lastItemCode))
-  const [target, setTarget] = useState(lastItemCode === null ? null : { itemCode: lastItemCode })
+  const [part, setPart] = useState(getPart(resumedItemCode))
+  const [target, setTarget] = useState(
+    resumedItemCode === null ? null : { itemCode: resumedItemCode },
+  )
   const [search, setSearch] = useState<Search | null>(null)
   const items = useMemo(
     () => (search ? searchItems(search) : template.items.filter((item) => item.part === part)),
@@ -99,6 +108,7 @@ export function useChecklistView(
     setFilter,
     showPart,
     showNextUnanswered() {
+      const lastItemCode = readLastItemCode()
       // After a switch of tabs, the search starts in the part on screen.
       const itemBeforePart =
         template.items[template.items.findIndex((item) => item.part === part) - 1]
