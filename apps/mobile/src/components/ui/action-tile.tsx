@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 
 import { cn } from "./class-names"
+import { describeControl } from "./describe-control"
 import { Icon, type IconName } from "./icon"
 import { PressableScale } from "./pressable-scale"
 import { Spinner } from "./spinner"
@@ -32,8 +33,7 @@ export function ActionTile({
   const color = disabledReason ? "muted-foreground" : enabledColor
   return (
     <PressableScale
-      aria-label={label}
-      accessibilityHint={disabledReason}
+      {...describeControl(label, disabledReason)}
       aria-busy={isBusy}
       disabled={isBusy || Boolean(disabledReason)}
       onPress={() => onPress()}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { cn } from "./class-names"
+import { describeControl } from "./describe-control"
 import { Icon, type IconName } from "./icon"
 import { PressableScale } from "./pressable-scale"
 import { Spinner } from "./spinner"
@@ -13,7 +14,7 @@ const buttonVariants = cva("items-center justify-center rounded-lg px-4 py-1.5",
   variants: {
     variant: {
       primary: "bg-primary",
-      outline: "border border-input",
+      outline: "border-input border",
       secondary: "bg-muted",
       ghost: "",
       destructive: "bg-destructive",
@@ -64,8 +65,7 @@ export function Button({
   const color = isDisabled ? "muted-foreground" : LABEL_COLORS[variant]
   return (
     <PressableScale
-      aria-label={accessibilityLabel ?? label}
-      accessibilityHint={disabledReason}
+      {...describeControl(accessibilityLabel ?? label, disabledReason)}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

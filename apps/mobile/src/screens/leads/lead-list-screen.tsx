@@ -6,6 +6,7 @@ import { EmptyLeadList } from "../../components/leads/empty-lead-list"
 import { LeadFilterSheet } from "../../components/leads/lead-filter-sheet"
 import { LeadRow } from "../../components/leads/lead-row"
 import { RecordList } from "../../components/records/record-list"
+import { SetupGuide } from "../../components/setup/setup-guide"
 import {
   FloatingButton,
   formatCount,
@@ -30,7 +31,7 @@ import { useSession } from "../../session/hooks"
 export function LeadListScreen(): ReactElement {
   const navigation = useAppNavigation()
   const { isLoading } = useListStatus()
-  const userId = useSession().user.id
+  const { id: userId, role } = useSession().user
   const today = useToday()
   const dueCount = useSummaries("lead").filter((lead) => isFollowUpDue(lead, today)).length
   const openLead = useSummary("lead", useOpenScreenParams("LeadWorkspace")?.leadId)
@@ -85,6 +86,7 @@ export function LeadListScreen(): ReactElement {
             onPress={() => navigation.navigate("LeadWorkspace", { leadId: lead.id })}
           />
         )}
+        header={role === "admin" ? <SetupGuide /> : undefined}
         skeleton={<SkeletonRows hasAvatar hasBadges />}
         emptyState={
           <EmptyLeadList
