@@ -71,5 +71,12 @@ export function HandoffControl({
         onPress={disabledReason ? undefined : onPress}
       />
     )
-  return <Button {...HANDOFF_BUTTON_PROPS} disabledReason={disabledReason} onPress={onPress} />
+  return (
+    <Button
+      {...HANDOFF_BUTTON_PROPS}
+      accessibilityLabel={disabledReason && `${HANDOFF_BUTTON_PROPS.label}. ${disabledReason}`}
+      disabledReason={disabledReason}
+      onPress={onPress}
+    />
+  )
 }

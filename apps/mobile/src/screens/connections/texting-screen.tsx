@@ -78,7 +78,7 @@ export function TextingScreen({ navigation }: ScreenProps<"Texting">): ReactElem
         />
         <ListSection title="Enter at your gateway">
           <Text variant="secondary" className="px-4 pb-1">
-            Paste these into your number’s settings, as HTTP POST.
+            Add both to your number’s settings there.
           </Text>
           <CopyRow label="Incoming message URL" value={inboundUrl} />
           <CopyRow label="Status callback URL" value={statusUrl} />
