@@ -13,8 +13,6 @@ exception when insufficient_privilege then
   grant wythe_tenant to current_user;
 end $$;
 --> statement-breakpoint
-create extension if not exists pg_trgm;
---> statement-breakpoint
 -- The tenant role has no access to the job queue's schema. It adds jobs through this function.
 create function enqueue_job(name text, payload json, max_attempts integer, run_at timestamptz)
 returns void language sql security definer set search_path = pg_catalog as $$
