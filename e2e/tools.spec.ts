@@ -70,7 +70,7 @@ test("enters feet, inches and a fraction on the keypad", async ({ page, openApp 
   await openApp("/tools/brick")
 
   await getField(page, "Length").tap()
-  await tapKeys(page, "1", "2", "Feet", "6", "3/8", "Inches")
+  await tapKeys(page, "1", "2", "Feet", "6", "3/8", "Inch")
 
   await expect(getField(page, "Length")).toHaveValue(`12' 6⅜"`)
   await expect(getField(page, "Length")).toBeFocused()

@@ -38,7 +38,7 @@ test("brick count", async ({ page, openApp }) => {
 
   await selectOption(page, "Bond", "Flemish")
   await getField(page, "Length").tap()
-  await tapKeys(page, "2", "4", "Feet", "6", "1/2", "Inches")
+  await tapKeys(page, "2", "4", "Feet", "6", "1/2", "Inch")
   await captureScreen(page, "tool-keypad")
 
   await fillFields(page, { Height: "9 6" })

@@ -31,10 +31,10 @@ const FRACTION_KEYS = Object.entries(FRACTION_GLYPHS).map(([name, glyph]) =>
 /** In reading order, five to a row. The Next key ends the last row. */
 const MAIN_KEYS: KeyDefinition[] = [
   ...createDigitKeys("123"),
-  { ...createTextKey(FEET_KEY_TEXT, "Feet"), label: "ft", keypad: "length" },
+  { ...createTextKey(FEET_KEY_TEXT), label: "Feet", keypad: "length" },
   { label: "Delete", icon: "delete", key: { action: "delete" } },
   ...createDigitKeys("456"),
-  { ...createTextKey('"', "Inches"), label: "in.", keypad: "length" },
+  { ...createTextKey('"'), label: "Inch", keypad: "length" },
   { label: "Clear", key: { action: "clear" } },
   ...createDigitKeys("789"),
   { ...createTextKey("/", "Fraction bar"), keypad: "length" },

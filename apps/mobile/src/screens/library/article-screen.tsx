@@ -2,9 +2,10 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { ArticleBody } from "../../components/library/article-body"
-import { EmptyState, Screen, ScrollScreen, Text } from "../../components/ui"
+import { Button, EmptyState, Screen, ScrollScreen, Text } from "../../components/ui"
 import { findArticle, GOVERNING_DOCUMENTS_NOTICE } from "../../library/catalog"
 import type { ScreenProps } from "../../navigation/types"
+import { TOOLS } from "../../tools/catalog"
 
 export function ArticleScreen({ route, navigation }: ScreenProps<"Article">): ReactElement {
   const article = findArticle(route.params.slug)
@@ -23,7 +24,7 @@ export function ArticleScreen({ route, navigation }: ScreenProps<"Article">): Re
   return (
     <ScrollScreen key={article.slug} title={article.title} contentClassName="gap-6 px-4 pt-2">
       <ArticleBody markdown={article.body} />
-      <View className="border-border gap-1 border-t pt-4">
+      <View className="gap-1 border-t border-border pt-4">
         <Text variant="overline" headingLevel={2}>
           Standards
         </Text>
@@ -33,6 +34,22 @@ export function ArticleScreen({ route, navigation }: ScreenProps<"Article">): Re
         <Text variant="secondary">
           This is a summary, not the standards’ text. {GOVERNING_DOCUMENTS_NOTICE}
         </Text>
+      </View>
+      <View className="gap-2">
+        {TOOLS.filter((tool) => tool.articleSlug === article.slug).map(({ id, title, icon }) => (
+          <Button
+            key={id}
+            variant="outline"
+            icon={icon}
+            label={`${title} tool`}
+            onPress={() => navigation.navigate("Tool", { toolId: id })}
+          />
+        ))}
+        <Button
+          variant="ghost"
+          label="All articles"
+          onPress={() => navigation.navigate("Library", undefined, { pop: true })}
+        />
       </View>
     </ScrollScreen>
   )

@@ -52,7 +52,7 @@ describe("keypad", () => {
     await renderApp({ url: "/tools/brick" })
     await focusField("Length")
 
-    await pressKeys("9", "Feet", "6", "1/2", "Inches")
+    await pressKeys("9", "Feet", "6", "1/2", "Inch")
 
     expect(screen.getByLabelText("Length")).toHaveDisplayValue(`9' 6½"`)
   })
