@@ -175,7 +175,6 @@ export const closeRequestSchema = z.object({
 
 export const reopenRequestSchema = z.object({ note: reopenNoteSchema.default("") })
 
-export type QaRecordSummary = z.infer<typeof qaRecordSummarySchema>
 export type QaRecordDetail = z.infer<typeof qaRecordDetailSchema>
 export type QaResponseRow = z.infer<typeof qaResponseSchema>
 export type NewQaRecord = z.infer<typeof newQaRecordSchema>

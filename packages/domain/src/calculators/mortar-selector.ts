@@ -9,7 +9,6 @@ export const NEW_WORK_MORTARS = {
   belowGrade: { label: "Below grade", type: "M", reason: "It carries heavy loads in damp soil." },
   partition: { label: "Interior partition", type: "O", reason: "Only where it carries no load." },
 } as const satisfies Record<string, { label: string; type: MortarType; reason: string }>
-export type NewWork = keyof typeof NEW_WORK_MORTARS
 
 export type UnitHardness = "hard" | "medium" | "soft"
 export type Exposure = "sheltered" | "moderate" | "severe"

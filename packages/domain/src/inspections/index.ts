@@ -4,7 +4,6 @@ import { ASSEMBLY_KINDS, type Condition, QUANTITY_UNITS, SEVERITIES } from "../c
 import { buildReportContent, type ReportContent } from "../reports"
 
 export const INSPECTION_STATUSES = ["draft", "complete"] as const
-export type InspectionStatus = (typeof INSPECTION_STATUSES)[number]
 
 export const MAX_ASSEMBLY_NAME_LENGTH = 100
 export const MAX_FINDING_LINE_LENGTH = 200

@@ -16,7 +16,6 @@ export const OUTBOUND_TEXT_STATUSES = [
 export type OutboundTextStatus = (typeof OUTBOUND_TEXT_STATUSES)[number]
 
 export const TEXT_STATUSES = [...OUTBOUND_TEXT_STATUSES, "received"] as const
-export type TextStatus = (typeof TEXT_STATUSES)[number]
 
 export const MAX_TEXT_LENGTH = 1600
 

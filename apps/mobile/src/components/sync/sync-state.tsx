@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react"
+import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { useSyncState } from "../../hooks/sync/use-outbox"
@@ -27,19 +27,6 @@ export function SyncState({ id, className }: SyncStateProps): ReactElement | nul
       <Text variant="caption" color="destructive" className="shrink font-medium">
         Rejected: {state.message}
       </Text>
-    </View>
-  )
-}
-
-export function SyncedRow({
-  id,
-  className,
-  children,
-}: SyncStateProps & { children: ReactNode }): ReactElement {
-  return (
-    <View className={className}>
-      {children}
-      <SyncState id={id} className="pt-1" />
     </View>
   )
 }
