@@ -3,6 +3,8 @@ import type { Logger } from "pino"
 import { type Auth, createAuth } from "./auth/better-auth"
 import type { Config } from "./config"
 import { createDatabase, type Database } from "./db/database"
+import { createExtractor } from "./extraction/create-extractor"
+import type { Extractor } from "./extraction/types"
 import { createLogger } from "./logger"
 import { createMailer, type Mailer } from "./mail/mailer"
 import { createScanAnalyzer } from "./scan-analysis/create-scan-analyzer"
@@ -20,6 +22,7 @@ export type Dependencies = {
   storage: FileStorage
   /** Null when SMTP_URL is unset. */
   mailer: Mailer | null
+  extractor: Extractor
   scanAnalyzer: ScanAnalyzer
   changeListener: ChangeListener
 }
@@ -35,6 +38,7 @@ export async function createDependencies(config: Config): Promise<Dependencies> 
     auth: createAuth({ config, database, logger, mailer }),
     storage: await createStorage(config),
     mailer,
+    extractor: createExtractor(),
     scanAnalyzer: createScanAnalyzer(),
     changeListener: new ChangeListener(config.DATABASE_URL, logger),
   }

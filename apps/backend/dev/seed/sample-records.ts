@@ -1,4 +1,5 @@
 import { seedCanvassVisits } from "./canvassing"
+import { seedConversation } from "./conversation"
 import { seedInspections } from "./inspections"
 import { seedInvitations } from "./invitations"
 import { seedLeadIntake } from "./lead-intake"
@@ -18,6 +19,7 @@ export async function seedSampleRecords(seed: SeedContext): Promise<void> {
   await seedCanvassVisits(seed, propertyIds)
   const leadIds = await seedLeads(seed, propertyIds)
   await seedLeadIntake(seed, leadIds)
+  await seedConversation(seed, leadIds)
   await seedTexts(seed, leadIds)
   await seedHandoff(seed, leadIds)
   await seedInspections(seed, propertyIds)

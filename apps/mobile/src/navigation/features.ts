@@ -6,6 +6,7 @@ import { inspectionRoutes } from "../screens/inspections/routes"
 import { leadRoutes } from "../screens/leads/routes"
 import { libraryRoutes } from "../screens/library/routes"
 import { moreRoutes } from "../screens/more/routes"
+import { pasteRoutes } from "../screens/paste/routes"
 import { propertyRoutes } from "../screens/properties/routes"
 import { qaRoutes } from "../screens/qa/routes"
 import { reportRoutes } from "../screens/reports/routes"
@@ -17,6 +18,7 @@ import type { FeatureRoutes } from "./types"
 export const FEATURE_ROUTES: readonly FeatureRoutes[] = [
   // One line per feature.
   leadRoutes,
+  pasteRoutes,
   propertyRoutes,
   qaRoutes,
   scanRoutes,

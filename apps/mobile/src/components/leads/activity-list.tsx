@@ -5,6 +5,7 @@ import { Keyboard } from "react-native"
 
 import type { Schemas } from "../../api/types"
 import { useSyncEngine } from "../../hooks/sync/use-sync-engine"
+import { ExpandableText } from "../records/expandable-text"
 import { type DetailStatus, PartialDetailNotice } from "../records/partial-detail-notice"
 import { SyncState } from "../sync/sync-state"
 import {
@@ -15,7 +16,6 @@ import {
   type IconName,
   joinDetails,
   PullToRefresh,
-  Text,
   TimelineEntry,
 } from "../ui"
 
@@ -81,7 +81,7 @@ function ActivityEntry({
       subtitle={joinDetails(formatDateTime(activity.createdAt), activity.createdByName)}
       isLast={isLast}
     >
-      {body ? <Text selectable>{body}</Text> : null}
+      {body ? <ExpandableText key={activity.id} text={body} /> : null}
       {activity.followUpOn ? (
         <BadgeRow>
           <Badge icon="clock" label={`Follow up ${formatDate(activity.followUpOn)}`} />

@@ -20,6 +20,12 @@ export function AddLeadSheet(props: AddLeadSheetProps): ReactElement {
       onPress: () => navigation.navigate("PhoneEntry"),
     },
     {
+      label: "Paste Conversation",
+      description: "Start from texts, an email or a voicemail",
+      icon: "clipboard",
+      onPress: () => navigation.navigate("PasteConversation"),
+    },
+    {
       label: "Canvass",
       description: "Work a street door by door",
       icon: "map-pin",

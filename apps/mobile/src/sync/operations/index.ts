@@ -1,4 +1,5 @@
 import { canvassingOperations } from "./canvassing"
+import { conversationOperations } from "./conversation"
 import type { OperationDefinition } from "./define"
 import { inspectionOperations } from "./inspection"
 import { leadOperations } from "./lead"
@@ -11,6 +12,7 @@ import { scanReviewOperations } from "./scan-review"
 export const operationDefinitions: OperationDefinition[] = [
   // One line per feature.
   ...leadOperations,
+  ...conversationOperations,
   ...propertyOperations,
   ...propertyPhotoOperations,
   ...canvassingOperations,
