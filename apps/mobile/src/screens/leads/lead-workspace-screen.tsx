@@ -58,7 +58,7 @@ export function LeadWorkspaceScreen({
         value={activeTab.value}
         onChange={(tab) => navigation.setParams({ tab })}
       />
-      <activeTab.component key={lead.id} lead={lead} status={status} />
+      <activeTab.component key={route.params.leadId} lead={lead} status={status} />
     </Screen>
   )
 }
