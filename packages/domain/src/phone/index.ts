@@ -7,6 +7,7 @@ const NORTH_AMERICAN_CALLING_CODE = "1"
 const NORTH_AMERICAN_DIGIT_COUNT = 10
 const NORTH_AMERICAN_E164_PATTERN = /^\+1(\d{3})(\d{3})(\d{4})$/
 const TEN_DIGITS_PATTERN = /^\d{10}$/
+const PREFIXED_NUMBER_PATTERN = /^\+?1[2-9]\d{9}$/
 const PUNCTUATION_PATTERN = /[\s().-]/g
 const SCIENTIFIC_NOTATION_PATTERN = /^\d+([.,]\d+)?e[+-]?\d+$/i
 // Contact apps wrap a copied number in bidirectional control characters.
@@ -24,6 +25,8 @@ export function normalizePhoneNumber(input: string): string | null {
   // The parser would read a leading 1 or 011 of these 10 digits as a dialing prefix.
   const unpunctuatedText = text.replace(PUNCTUATION_PATTERN, "")
   if (TEN_DIGITS_PATTERN.test(unpunctuatedText)) return `+1${unpunctuatedText}`
+  // An import holds thousands of these, and the pattern is far cheaper than the parser.
+  if (PREFIXED_NUMBER_PATTERN.test(unpunctuatedText)) return unpunctuatedText.replace(/^\+?/, "+")
   const phoneNumber = parsePhoneNumberFromString(text, DEFAULT_COUNTRY)
   if (!phoneNumber) return null
   // isPossible accepts Canada's 7-digit service numbers, which no lead has.
