@@ -10,7 +10,7 @@ export type ReviewRow = { key: string; section: ScanSection } & (
   | { type: "finding"; finding: Finding }
 )
 
-/** Lists sections and findings in the report's order. Dismissed findings come last in their section. */
+/** Lists sections and findings in the report's order. A dismissed finding keeps its position, for Restore. */
 export function listReviewRows({ sections, findings }: Scan): ReviewRow[] {
   const sortedSections = sortFindings(
     sections.map((section) => ({ section, assembly: section.name, severity: null })),
@@ -22,7 +22,7 @@ export function listReviewRows({ sections, findings }: Scan): ReviewRow[] {
         .map((finding) => ({
           finding,
           assembly,
-          severity: finding.reviewStatus === "dismissed" ? null : finding.severity,
+          severity: finding.severity,
         })),
     )
     return [
