@@ -45,7 +45,11 @@ export async function openSecondSession(client: TestClient) {
   return createClient(client.server, (await requireSuccess(attemptSignIn(client))).token)
 }
 
-export async function invite(admin: TestClient, email = createEmailAddress(), role = "field") {
+export async function inviteMember(
+  admin: TestClient,
+  email = createEmailAddress(),
+  role = "field",
+) {
   const { invitation, url } = await requireSuccess(admin.post("/invitations", { email, role }))
   return { ...invitation, url, token: getLinkToken(url) }
 }

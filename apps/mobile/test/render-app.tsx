@@ -39,7 +39,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     device.setConnected(isConnected)
   }
 
-  async function launch(url: string | undefined) {
+  async function launchApp(url: string | undefined) {
     jest.spyOn(Linking, "getInitialURL").mockResolvedValue(url ? `wythe:/${url}` : null)
     render(<App services={services} />)
     // The sync engine updates screens on its own schedule, which act() cannot wrap.
@@ -47,12 +47,12 @@ export async function renderApp(options: RenderAppOptions = {}) {
     await waitFor(() => expect(screen.queryAllByText(/./).length).toBeGreaterThan(0))
   }
 
-  async function quit() {
+  async function quitApp() {
     await act(async () => screen.unmount())
   }
 
   setConnected(isOnline)
-  await launch(options.url)
+  await launchApp(options.url)
 
   return {
     server,
@@ -61,8 +61,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
     setOnline: (isConnected: boolean) => act(async () => setConnected(isConnected)),
     /** Drops everything in memory, and opens the app again at `url`. */
     async restart(url = options.url) {
-      await quit()
-      await launch(url)
+      await quitApp()
+      await launchApp(url)
     },
   }
 }

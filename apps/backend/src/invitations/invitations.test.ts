@@ -8,7 +8,7 @@ import {
   attemptSignIn,
   createEmailAddress,
   getLinkToken,
-  invite,
+  inviteMember,
   queryRows,
   startServerWithMail,
   UNDELIVERABLE_DOMAIN,
@@ -41,7 +41,7 @@ describe("POST /invitations", () => {
   test("mails the link that it returns", async () => {
     const admin = await createAuthenticatedClient("admin")
 
-    const { email, url } = await invite(admin)
+    const { email, url } = await inviteMember(admin)
 
     expect(await waitForMail(smtpServer, email)).toMatchObject({
       subject: "Join Keystone Masonry on Wythe",
@@ -53,7 +53,7 @@ describe("POST /invitations", () => {
     const admin = await createAuthenticatedClient("admin")
     await admin.patch("/company", { name: "<b>Stone</b> & Sons" })
 
-    const { email } = await invite(admin)
+    const { email } = await inviteMember(admin)
 
     const { html } = await waitForMail(smtpServer, email)
     expect(html).toContain("&lt;b&gt;Stone&lt;/b&gt; &amp; Sons")
@@ -112,7 +112,7 @@ describe("POST /invitations", () => {
 describe("an open invitation", () => {
   test("is listed as expired after its expiry", async () => {
     const admin = await createAuthenticatedClient("admin")
-    const { id } = await invite(admin)
+    const { id } = await inviteMember(admin)
 
     await expireInvitation(admin, id)
 
@@ -121,7 +121,7 @@ describe("an open invitation", () => {
 
   test("gets a new link on resend, which ends the old one", async () => {
     const admin = await createAuthenticatedClient("admin")
-    const { id, email, token } = await invite(admin)
+    const { id, email, token } = await inviteMember(admin)
 
     await admin.post(`/invitations/${id}/resend`)
 
@@ -132,7 +132,7 @@ describe("an open invitation", () => {
 
   test("stops working when it is revoked", async () => {
     const admin = await createAuthenticatedClient("admin")
-    const { id, token } = await invite(admin)
+    const { id, token } = await inviteMember(admin)
 
     await admin.delete(`/invitations/${id}`)
 
@@ -140,7 +140,7 @@ describe("an open invitation", () => {
   })
 
   test("previews its company, email and role", async () => {
-    const { email, token } = await invite(
+    const { email, token } = await inviteMember(
       await createAuthenticatedClient("admin"),
       undefined,
       "reviewer",
@@ -160,7 +160,7 @@ describe("an open invitation", () => {
 describe("POST /invitations/accept", () => {
   test("signs a new user in with the invited role", async () => {
     const { admin, server, companyId } = await createTestCompany()
-    const { email, token } = await invite(admin, undefined, "reviewer")
+    const { email, token } = await inviteMember(admin, undefined, "reviewer")
 
     const { body } = await acceptInvitation(token)
 
@@ -171,7 +171,7 @@ describe("POST /invitations/accept", () => {
   })
 
   test("accepts one of two simultaneous uses of a link", async () => {
-    const { token } = await invite(await createAuthenticatedClient("admin"))
+    const { token } = await inviteMember(await createAuthenticatedClient("admin"))
 
     const responses = await Promise.all([acceptInvitation(token), acceptInvitation(token)])
 
@@ -179,8 +179,8 @@ describe("POST /invitations/accept", () => {
   })
 
   test("joins one of two companies whose links are used at once", async () => {
-    const { email, token } = await invite(await createAuthenticatedClient("admin"))
-    const otherInvitation = await invite(await createAuthenticatedClient("admin"), email)
+    const { email, token } = await inviteMember(await createAuthenticatedClient("admin"))
+    const otherInvitation = await inviteMember(await createAuthenticatedClient("admin"), email)
 
     const responses = await Promise.all([
       acceptInvitation(token),
@@ -192,14 +192,14 @@ describe("POST /invitations/accept", () => {
 
   test("refuses an expired link", async () => {
     const admin = await createAuthenticatedClient("admin")
-    const { id, token } = await invite(admin)
+    const { id, token } = await inviteMember(admin)
     await expireInvitation(admin, id)
 
     expect((await acceptInvitation(token)).body.code).toBe("invitation_invalid")
   })
 
   test("keeps the link when the password is too short", async () => {
-    const { token } = await invite(await createAuthenticatedClient("admin"))
+    const { token } = await inviteMember(await createAuthenticatedClient("admin"))
 
     expect((await acceptInvitation(token, { password: "short" })).status).toBe(422)
     expect((await acceptInvitation(token)).status).toBe(200)
@@ -208,7 +208,7 @@ describe("POST /invitations/accept", () => {
   test("never replaces the password of an existing account", async () => {
     const { admin, field } = await createTestCompany()
     await admin.delete(`/members/${field.userId}`)
-    const { token } = await invite(admin, field.email)
+    const { token } = await inviteMember(admin, field.email)
 
     const { body } = await acceptInvitation(token)
 
@@ -219,7 +219,7 @@ describe("POST /invitations/accept", () => {
   test("takes a removed member back with their own password", async () => {
     const { admin, field, companyId } = await createTestCompany()
     await admin.delete(`/members/${field.userId}`)
-    const { token } = await invite(admin, field.email)
+    const { token } = await inviteMember(admin, field.email)
 
     await acceptInvitation(token, { password: field.password })
 
@@ -228,7 +228,7 @@ describe("POST /invitations/accept", () => {
 
   test("refuses a member of another company", async () => {
     const outsider = await createAuthenticatedClient("field")
-    const { token } = await invite(await createAuthenticatedClient("admin"), outsider.email)
+    const { token } = await inviteMember(await createAuthenticatedClient("admin"), outsider.email)
 
     const { body } = await acceptInvitation(token, { password: outsider.password })
 

@@ -41,7 +41,7 @@ function groupBlocks(blocks: readonly Block[]): Block[][] {
   return group.length > 0 ? [...groups, group] : groups
 }
 
-function paginate(blocks: readonly Block[]): Block[][] {
+function paginateBlocks(blocks: readonly Block[]): Block[][] {
   const pages: Block[][] = []
   let pageBlocks: Block[] = []
   for (const group of groupBlocks(blocks)) {
@@ -80,7 +80,7 @@ export async function renderPdf({
   document.setCreationDate(createdAt)
 
   const fonts = await embedFonts(document)
-  const pages = paginate([
+  const pages = paginateBlocks([
     ...(await createLetterhead(document, fonts, letterhead)),
     ...(await createBody({ fonts, embedJpeg: (jpeg) => embedJpeg(document, jpeg) })),
   ])

@@ -42,7 +42,7 @@ function doubleResolution(input: tf.Tensor4D): tf.Tensor4D {
   return tf.reshape(reordered, [batchSize, height * 2, width * 2, channelCount / 4])
 }
 
-function encode(
+function encodeFeatures(
   input: tf.Tensor4D,
   convolve: Convolve,
 ): Record<"stride4" | "stride8" | "stride16", tf.Tensor4D> {
@@ -65,13 +65,16 @@ export const runCrackNetwork: Network = (input, convolve) => {
     const enlarged = doubleResolution(convolve(features, defineLayer(name, 1, 4 * channelCount)))
     return convolve(tf.add(enlarged, skip), defineLayer(`${name}b`, 3, channelCount))
   }
-  const { stride4, stride8, stride16 } = encode(input, convolve)
+  const { stride4, stride8, stride16 } = encodeFeatures(input, convolve)
   return convolve(upsample(upsample(stride16, stride8, "up8"), stride4, "up4"), OUTPUT_LAYER)
 }
 
 /** A classifier whose one logit for each image says whether it is a close-up of masonry. */
 export const runCloseUpNetwork: Network = (input, convolve) => {
-  const features = convolve(encode(input, convolve).stride16, defineLayer("features", 1, 48))
+  const features = convolve(
+    encodeFeatures(input, convolve).stride16,
+    defineLayer("features", 1, 48),
+  )
   return convolve(tf.mean<tf.Tensor4D>(features, [1, 2], true), OUTPUT_LAYER)
 }
 

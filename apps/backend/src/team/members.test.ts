@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest"
 
-import { acceptInvitation, invite, openSecondSession, queryRows } from "../../test/accounts"
+import { acceptInvitation, inviteMember, openSecondSession, queryRows } from "../../test/accounts"
 import { createTestCompany, type TestClient } from "../../test/client"
 import { addNote, createLead, getLead, readChanges } from "../../test/records"
 
@@ -153,7 +153,7 @@ describe("DELETE /members/:id", () => {
   test("ends the invitation links that a removed admin has seen", async () => {
     const { admin, field } = await createTestCompany()
     await changeMember(admin, field, { role: "admin" })
-    const { token } = await invite(field, undefined, "admin")
+    const { token } = await inviteMember(field, undefined, "admin")
 
     await admin.delete(`/members/${field.userId}`)
 

@@ -7,7 +7,7 @@ export function hashIntegers(seed: number, first: number, second = 0): number {
   return (hash >>> 8) / 2 ** 24
 }
 
-export function interpolate(from: number, to: number, fraction: number): number {
+export function interpolateValue(from: number, to: number, fraction: number): number {
   return from + (to - from) * fraction
 }
 
@@ -22,17 +22,17 @@ export function sampleNoise(seed: number, x: number, y: number, period: number):
   const column = Math.floor(x / period)
   const row = Math.floor(y / period)
   const fractionX = smoothStep(0, 1, x / period - column)
-  const top = interpolate(
+  const top = interpolateValue(
     hashIntegers(seed, column, row),
     hashIntegers(seed, column + 1, row),
     fractionX,
   )
-  const bottom = interpolate(
+  const bottom = interpolateValue(
     hashIntegers(seed, column, row + 1),
     hashIntegers(seed, column + 1, row + 1),
     fractionX,
   )
-  return interpolate(top, bottom, smoothStep(0, 1, y / period - row)) - 0.5
+  return interpolateValue(top, bottom, smoothStep(0, 1, y / period - row)) - 0.5
 }
 
 /** Three octaves of noise, each rotated so that the lattice does not show. */

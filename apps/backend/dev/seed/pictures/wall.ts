@@ -1,4 +1,10 @@
-import { hashIntegers, interpolate, sampleFractalNoise, sampleNoise, smoothStep } from "./noise"
+import {
+  hashIntegers,
+  interpolateValue,
+  sampleFractalNoise,
+  sampleNoise,
+  smoothStep,
+} from "./noise"
 
 export type Rgb = readonly [number, number, number]
 
@@ -83,9 +89,9 @@ export type WallPoint = {
 
 export function mixColors(from: Rgb, to: Rgb, fraction: number): Rgb {
   return [
-    interpolate(from[0], to[0], fraction),
-    interpolate(from[1], to[1], fraction),
-    interpolate(from[2], to[2], fraction),
+    interpolateValue(from[0], to[0], fraction),
+    interpolateValue(from[1], to[1], fraction),
+    interpolateValue(from[2], to[2], fraction),
   ]
 }
 
