@@ -1,4 +1,4 @@
-import { classifyWord, isCapitalized } from "./vocabulary"
+import { classifyWord, isCapitalized, mentionsWork } from "./vocabulary"
 
 const MAX_NAME_LENGTH = 80
 const MAX_NAME_WORD_COUNT = 4
@@ -18,12 +18,11 @@ function canStartName([word = "", nextWord = ""]: string[], likelihood: NameLike
   const wordClass = classifyWord(word)
   if (wordClass === "firstName") return true
   const isFollowedBySurname =
-    isCapitalized(word) &&
-    isCapitalized(nextWord) &&
-    ["firstName", "properNoun", "unknown"].includes(classifyWord(nextWord))
+    isCapitalized(word) && isCapitalized(nextWord) && classifyWord(nextWord) !== "function"
   if (wordClass === "function") return word === "Will" && isFollowedBySurname
   if (wordClass === "inflected") return false
-  if (wordClass === "common") return likelihood === "expected" && isFollowedBySurname
+  if (wordClass === "common")
+    return likelihood === "expected" && isFollowedBySurname && !mentionsWork(word)
   return likelihood === "expected" || isCapitalized(word)
 }
 

@@ -13,7 +13,8 @@ export const WORK_SUBJECT_PATTERN = compilePhrases(`
   parg\\w+, veneer, fa[cç]ade, foundations?, footings?, basement, cellar, lintels?, sills?, arch(?:es|way)?,
   parapets?, cornice, coping, columns?, pillars?, piers?, posts, mailbox, planters?, granite, marble, slate,
   tiles?, terra ?cotta, grout\\w*, caulk\\w*, efflorescence, waterproof\\w*, weep holes?, oven, outdoor kitchen,
-  barbecue, bbq, grill, window wells?, bulkhead, balcony, gable, tower, monument, ramp, graffiti, surround`)
+  barbecue, bbq, grill, window wells?, bulkhead, balcony, gable, tower, monument, ramp, graffiti, surround,
+  garage, floor, fence, gate ?posts?, crawl ?space, egress, underpin\\w*, pool deck, cladding, quoins?, keystones, masonry work`)
 
 /** What is wrong, or what is to be done. */
 export const WORK_ACTION_PATTERN = compilePhrases(`

@@ -56,7 +56,12 @@ export function createCompanyMatcher(company: CompanyIdentity): CompanyMatcher {
     },
     startsWithBrand: (text) => getFirstWord(createKey(text)) === brand,
     hasPhone: (phoneE164) => phones.has(phoneE164),
-    hasEmail: (email) => emails.has(email) || domains.has(getDomain(email)),
+    hasEmail(email) {
+      // A member's personal address, such as dan.kowalski@, is not on record.
+      const userKey = email.slice(0, email.indexOf("@")).replace(/[._-]/g, " ")
+      const isMemberName = userKey.includes(" ") && nameKeys.has(userKey)
+      return isMemberName || emails.has(email) || domains.has(getDomain(email))
+    },
     hasAddress: (address) => companyAddress !== null && isSameBuilding(address, companyAddress),
   }
 }

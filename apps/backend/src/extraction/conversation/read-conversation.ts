@@ -12,6 +12,8 @@ import type { Conversation } from "./types"
 const MAX_SENDER_LENGTH = 200
 const JSON_PROPERTY_PATTERN = /^\s?"([\w -]{1,40})": ?"(.*)",?$/gm
 
+const QUERY_STRING_PATTERN = /^[\w-]{1,40}=[^&\n]{0,200}&[\w-]{1,40}=.*$/gm
+
 function normalizeText(text: string): string {
   return text
     .normalize("NFC")
@@ -20,6 +22,9 @@ function normalizeText(text: string): string {
     .replace(/[\u2010-\u2013]/g, "-")
     .replace(/[^\S\n]+/g, (space) => (space.includes("\t") ? "\t" : " "))
     .replace(JSON_PROPERTY_PATTERN, "$1: $2")
+    .replace(QUERY_STRING_PATTERN, (query) =>
+      [...new URLSearchParams(query)].map((entry) => entry.join(": ")).join("\n"),
+    )
 }
 
 function hasNameField({ lines }: Section): boolean {

@@ -17,10 +17,17 @@ const AFFILIATION_PATTERN =
 /** What only the contractor says. */
 const CONTRACTOR_PATTERN = compilePhrases(`
   (?:what's|what is|can i (?:get|have)|send(?: me| us)?|text me) (?:your|the|a good) (?:full |best )?(?:name|address|details),
-  who am i speaking, (?:happy|glad) to (?:take a|come|help|look), how can (?:i|we) help,
-  thanks for (?:reaching|contacting|messaging|calling|getting in touch), (?:call|text) (?:the|our) (?:office|shop),
-  (?:our|my) (?:estimator|foreman|crew|yard|supplier|showroom), (?:i|we)(?: can| could|'ll| will) (?:swing|stop|come) (?:by|out),
+  who am i speaking, (?:happy|glad) to (?:take a|come|look|help(?=[.,!]|$)), how can (?:i|we) help,
+  thanks for (?:reaching|contacting|messaging|calling|getting in touch), (?:call|text) (?:the office|our (?:office|shop)),
+  (?:our|my) (?:estimator|foreman|crew|scheduler|supplier|showroom|guys),
+  (?:i|we)(?: can| could|'ll| will) (?:swing|stop|come) (?:by|out),
+  (?:i|we)(?:'ll| will| can) (?:send|get|email|have|write)(?: you| over| up)? (?:an?|the|your) (?:quote|estimate|price|proposal),
+  (?:text|send|email) (?:me |us |over )?(?:some |a few |a |the )?(?:photos?|pics?|pictures?), (?:book|pencil|fit) you, if anything changes,
   usually (?:runs?|costs?), we charge, we're (?:working|finishing|on a job)`)
+
+const CUSTOMER_PATTERN = compilePhrases(`
+  my name, (?:i|we) (?:need|want|have an?|live), (?:i|we)'d like, (?:my|our) (?:house|home|address), (?:can|could|do) you (?!send|text|email)\\w+`)
+const VOCATIVE_PATTERN = /^(?:hi|hey|hello|thanks|thank you) (\p{L}{2,20})[,.!] /iu
 
 export function isCompanySender(sender: string, company: CompanyMatcher): boolean {
   return (
@@ -44,6 +51,14 @@ function introducesCompany(text: string, company: CompanyMatcher): boolean {
   return introducesMember || statesAffiliation
 }
 
+/** Judges a line that has no sender by its words. */
+function isWrittenByCompany(text: string, company: CompanyMatcher): boolean {
+  if (introducesCompany(text, company)) return true
+  const addressee = readLeadingName(VOCATIVE_PATTERN.exec(text)?.[1] ?? "", "possible")
+  if (addressee && company.hasName(addressee)) return false
+  return (addressee !== null || CONTRACTOR_PATTERN.test(text)) && !CUSTOMER_PATTERN.test(text)
+}
+
 /** "Tasha" and "Tasha Greenlee" are one sender. */
 function createSenderKey(sender: string): string {
   return normalizePhoneNumber(sender) ?? splitWords(sender)[0] ?? sender
@@ -64,18 +79,18 @@ export function assignSpeakers(rawLines: RawLine[], company: CompanyMatcher): Li
   const customerKey = keysBySender.get(customerLine?.sender ?? "")
 
   function findSpeaker({ sender, text, label }: RawLine): Speaker {
-    if (sender === null) {
-      const isCompany =
-        !label && (CONTRACTOR_PATTERN.test(text) || introducesCompany(text, company))
-      return isCompany ? "company" : "unknown"
-    }
+    if (sender === null)
+      return !label && rawLines.length > 1 && isWrittenByCompany(text, company)
+        ? "company"
+        : "unknown"
     if (companySenders.has(sender)) return "company"
     return keysBySender.get(sender) === customerKey ? "customer" : "thirdParty"
   }
 
   let prompt = ""
-  return rawLines.map((rawLine) => {
-    const line = { ...rawLine, speaker: findSpeaker(rawLine), prompt }
+  return rawLines.map((rawLine, index) => {
+    const previousText = rawLines[index - 1]?.text ?? ""
+    const line = { ...rawLine, speaker: findSpeaker(rawLine), prompt, previousText }
     if (line.text) prompt = line.speaker === "customer" ? "" : line.text
     return line
   })

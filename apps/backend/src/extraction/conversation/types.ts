@@ -17,6 +17,8 @@ export type Line = RawLine & {
   speaker: Speaker
   /** The nearest earlier line that this one may answer, or "". */
   prompt: string
+  /** The line before this one, whoever wrote it. */
+  previousText: string
 }
 
 export type Conversation = {

@@ -23,17 +23,21 @@ const RESIDENCE_PATTERN = compilePhrases(
   "(?:i|we) live, my (?:own )?home, home address, our office, my office",
 )
 const OTHER_PLACE_PATTERN = compilePhrases(`
-  billing, bills?, invoices?, mail(?:ing)?(?! ?box), checks, sent to, unsubscribe, inc, llc, headquarters,
+  billing, bills?, invoices?, mail(?:ing)?(?! ?box), checks, sent to,
   (?:across from|next to|next door to|behind|park at|like the one at)(?= $),
   neighbou?rs?(?: \\w+){0,2},? (?:at|is at|lives at)(?= $)`)
+const FOOTER_PATTERN =
+  /(?:©|\b(?:unsubscribe|inc|llc|thumbtack|angi|nextdoor|yelp|houzz|homeadvisor)[.,|· ]{1,3}$)/i
 const SIGN_OFF_PATTERN =
   /^(?:(?:best |kind |warm )?regards|sincerely|best|thanks|thank you|cheers),$/i
+const TOWN_PROMPT_PATTERN = /\b(?:town|township|city)\b|\b(?:in|where is that|where['’]?s that)\?$/i
 const LOCALITY_LEAD_IN_PATTERN =
   /^(?:(?:oh|sorry|and|that['’]?s|it['’]?s|(?:we|i)['’]?(?:re|m)|(?:the )?(?:zip(?: code)?|town|city)(?: is)?)[ ,:]{1,2}){0,3}/i
 
 type AddressMention = Mention<WrittenAddress>
 
-function isOtherPlace({ sentenceBefore, sentenceAfter }: AddressMention): boolean {
+function isOtherPlace({ before, sentenceBefore, sentenceAfter }: AddressMention): boolean {
+  if (FOOTER_PATTERN.test(before)) return true
   const [clauseBefore = ""] = sentenceBefore
     .split(/\b(?:but|and|we['’]?re|i['’]?m|ours|mine|(?:i|we) (?:need|have|want|live))\b/i)
     .slice(-1)
@@ -79,8 +83,9 @@ function getStreetName({ street }: WrittenAddress): string {
 /** Applies "it's 1430 not 1340", "*752 Derstine" and "the house number is 96". */
 function correctHouseNumber(address: WrittenAddress, laterLines: Line[]): string {
   const oldNumber = /^\d+/.exec(address.street)?.[0] ?? ""
+  if (!oldNumber) return address.street
   const restatement = new RegExp(
-    String.raw`(?<!not )\b(\d{1,6}) (?:[nsew]\w{0,4}\.? )?${getStreetName(address)}\b|^\*(\d{1,5})$|^(\d{1,5})\*|house number (?:is|should be) (\d{1,6})\b`,
+    String.raw`(?<!not )\b(\d{1,6}) (?:[nsew]\w{0,4}\.? )?${getStreetName(address)}\b|^(?:\*|(?:sorry|oops|i meant?)[ ,!]{1,2}(?:it.?s )?)(\d{1,4})$|^(\d{1,5})\*|house number (?:is|should be) (\d{1,6})\b`,
     "i",
   )
   const newNumber = laterLines
@@ -102,7 +107,11 @@ function listLaterParts(address: WrittenAddress, laterLines: Line[], index: Post
   let hasPostalCode = /\d{5}/.test(address.locality)
   for (const [distance, line] of laterLines.slice(0, MAX_LOCALITY_LINE_DISTANCE).entries()) {
     if (hasPostalCode) break
-    const text = line.text.replace(LOCALITY_LEAD_IN_PATTERN, "")
+    const answer = line.text.replace(LOCALITY_LEAD_IN_PATTERN, "")
+    // "In" makes a town of a name that the ZIP data lacks.
+    const text = TOWN_PROMPT_PATTERN.test(line.prompt)
+      ? answer.replace(/^(?:in )?(?=\p{L}{3})/iu, "in ")
+      : answer
     const locality = readLocality(text, index)
     const written = text.slice(0, locality.length).replace(/^in /i, "")
     const isAsked = /\b(?:town|city|zip)\b/i.test(line.prompt + line.text)

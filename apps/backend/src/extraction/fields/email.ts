@@ -15,6 +15,9 @@ import {
 const SUFFIX_CORRECTION_PATTERN =
   /(?:\.|dot )(com|net|org|edu),? not (?:\.|dot )?(?:com|net|org|edu)\b/i
 
+const DOMAIN_CORRECTION_PATTERN =
+  /^(?:\* ?@?([a-z\d-]+\.[a-z]{2,6})|@?([a-z\d-]+\.[a-z]{2,6})\*)(?![\w@.])/i
+
 function isCustomerEmail(email: string, { company }: Conversation): boolean {
   return (
     optionalEmailSchema.safeParse(email).success &&
@@ -34,6 +37,13 @@ function correctSuffix(email: string, lines: Line[]): string {
   return suffix ? email.slice(0, email.lastIndexOf(".") + 1) + suffix : email
 }
 
+function correctDomain(email: string, lines: Line[]): string {
+  const domain = lines
+    .map(({ text }) => DOMAIN_CORRECTION_PATTERN.exec(text)?.slice(1).find(Boolean))
+    .findLast(Boolean)
+  return domain ? email.slice(0, email.indexOf("@") + 1) + domain : email
+}
+
 /** Returns the email address that the customer states, or else writes from, in lower case. */
 export function extractEmail(conversation: Conversation): string | null {
   const lines = listCustomerLines(conversation.lines)
@@ -47,5 +57,5 @@ export function extractEmail(conversation: Conversation): string | null {
     [...senders]
       .flatMap((sender) => sender?.match(EMAIL_PATTERN) ?? [])
       .findLast((senderEmail) => isCustomerEmail(senderEmail, conversation))
-  return email ? correctSuffix(email, lines).toLowerCase() : null
+  return email ? correctSuffix(correctDomain(email, lines), lines).toLowerCase() : null
 }

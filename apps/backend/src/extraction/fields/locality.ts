@@ -8,7 +8,7 @@ const SEPARATOR_PATTERN = /^\.?,? ?(?:(?:over |here |out |up |down )?in )?/i
 const TOWN_WORDS_PATTERN = /^(?:(?:St|Mt|Ft)\.|\p{L}[\p{L}'’-]*)(?: \p{L}[\p{L}'’-]*){0,3}/u
 const STATE_PATTERN =
   /^,? ?((?:new|north|south|west|rhode) [a-z]+|[a-z]\.[a-z]\.|[a-z]+)(?![a-z'’])/i
-const POSTAL_CODE_PATTERN = /^,? ?(\d{5})(?:-\d{4})?(?![\d-])/
+const POSTAL_CODE_PATTERN = /^[.,]? ?(\d{5})(?:-\d{4})?(?![\d-])/
 const CLAUSE_END_PATTERN = /^(?:$| ?[,.!?;)/|-]| (?:and|but)\b)/
 
 export type WrittenLocality = { length: number; hasTown: boolean; hasStateOrPostalCode: boolean }

@@ -33,13 +33,15 @@ const RETRACTION_PATTERN =
 
 const THIRD_PARTY_PATTERN = compilePhrases(
   `neighbou?rs?, tenants?, renters?, landlord, realtor, agent, adjuster, roofer, plumber, inspector, architect, super,
-  contractor, friend, sister, brother, mom, mother, dad, father, son, daughter, wife, husband, partner, he, she, his,
+  assistant, secretary, caretaker, doorman, (?:property|building|site) manager, cousin, uncle, aunt, co-?worker,
+  (?:other|another) (?:guy|company|mason|outfit), can be reached, contractor, friend, sister, brother, mom, mother, dad, father, son, daughter, wife, husband, partner, he, she, his,
   her, hers, him, their, they, them, fax, f(?=:), support, customer (?:care|service), help(?: center| desk|\\?),
   questions(?: about|\\?), front desk, unsubscribe, intended for, cc, copy, copied`,
   "g",
 )
 const FIRST_PERSON_PATTERN = compilePhrases(
-  `(?:call|text|reach|email|e-mail|contact|get|try|ring|give|to|for|with|through) (?:me|us), mine, i'm (?:at|on), i am (?:at|on),
+  `(?:call|text|reach|email|e-mail|contact|get|try|ring|give|to|for|with|through) (?:me|us), mine, i can be reached,
+  i'm (?:at|on), i am (?:at|on),
   (?:my|our) (?:own |new |direct |work |personal |home )?(?:number|cell|phone|mobile|email|e-mail|line), my name, this is, me(?=[:,])`,
   "g",
 )
@@ -72,9 +74,10 @@ export function isRetracted({ sentenceBefore, sentenceAfter }: Mention<unknown>)
   return NEGATION_PATTERN.test(sentenceBefore) || RETRACTION_PATTERN.test(sentenceAfter)
 }
 
-export function isCorrection({ before, sentenceAfter }: Mention<unknown>): boolean {
+export function isCorrection({ line, before, sentenceAfter }: Mention<unknown>): boolean {
   return (
     CORRECTION_PATTERN.test(`${before} ${sentenceAfter}`) ||
+    (before === "" && CORRECTION_PATTERN.test(line.previousText.slice(-CONTEXT_LENGTH))) ||
     before.endsWith("*") ||
     /^\*|^,? not\b/i.test(sentenceAfter)
   )

@@ -2,7 +2,7 @@ import { getDisplayName } from "../conversation/emails"
 import type { Line } from "../conversation/types"
 import { compilePhrases, EMAIL_PATTERN, joinAlternatives, PHONE_PATTERN } from "../patterns"
 import { type NameLikelihood, readLeadingName, readWholeName } from "../person-name"
-import { classifyWord } from "../vocabulary"
+import { classifyWord, REFERRAL_PATTERN } from "../vocabulary"
 
 /** The sources of a name, from the most to the least reliable. */
 export const NAME_SOURCES = [
@@ -28,12 +28,14 @@ const INTRODUCTION_PATTERN = compilePhrases("this is, i'm, i am, soy, me llamo",
 // "It's" introduces a person only at the start of a message or after a greeting.
 const GREETING_PATTERN =
   /(?:^|\b(?:hi|hey|hello|yeah|morning|afternoon|sorry)\b[\p{L} ]{0,16}[,.!]? )it['’]?s/giu
+const TRAILING_CUE_PATTERN =
+  /(?<![\p{L}'’-])(\p{L}{2,20} [\p{L}'’-]{2,30}) (?:here|calling|speaking)\b/giu
 const NOTIFICATION_PATTERN = compilePhrases(
   "(?:message|lead|request|inquiry|voicemail|submission) from, new lead:, reply to",
   "g",
 )
 const ACTION_PATTERN =
-  /^ (?:needs|sent you|wants|replied|requested|has requested|is (?:looking|interested)|left you)\b/
+  /^(?: (?:from|in) [\w .-]{1,30})? (?:needs|sent you|wants|replied|requested|has requested|is (?:looking|interested)|left you)\b/
 const SIGN_OFF = joinAlternatives(`
   (?:many )?thanks(?: so much| again| in advance)?, thank you(?: so much)?, (?:best |kind |warm )?regards, sincerely,
   best, cheers, thx, warmly, respectfully`)
@@ -44,10 +46,10 @@ const INLINE_SIGNATURE_PATTERN = new RegExp(
 )
 const VOCATIVE_PATTERN = /^(?:hi|hello|hey|dear|thanks|thank you|(?:good )?morning),? /i
 const NAME_PROMPT_PATTERN = compilePhrases(
-  "(?<!(?:my|last|first) )name, who am i, who is this, who's this, who should, who do i, who i am speaking, your (?:details|info\\w*)",
+  "(?<!(?:my|last|first) )name, who am i, who is this, who's this, who's the, who should, who do i, who i am speaking, your (?:details|info\\w*)",
 )
 const ANSWER_LEAD_IN_PATTERN =
-  /^(?:(?:sure|sorry|yes|yeah|yep|oh|ok|okay|me|of course|thanks|ask for|it['’]?s)[ ,.!]{1,3}){0,3}/i
+  /^(?:(?:sure|sorry|yes|yeah|yep|oh|ok|okay|me|of course|thanks|ask for|that would be|it['’]?s)[ ,.!]{1,3}){0,3}/i
 const SEGMENT_SEPARATOR_PATTERN = /[,|/·]|(?<!\b\p{L})[.!?](?: |$)| [-—] /u
 
 function readNamesAfter(text: string, cue: RegExp, likelihood: NameLikelihood): (string | null)[] {
@@ -65,9 +67,29 @@ function readIntroducedNames(text: string): (string | null)[] {
   ])
 }
 
+/** Reads "mike sullivan here" and "mike sullivan calling". */
+function readNamesBeforeCue(text: string): (string | null)[] {
+  return [...text.matchAll(TRAILING_CUE_PATTERN)].map(([, words = ""]) =>
+    classifyWord(words.split(" ")[0] ?? "") === "firstName"
+      ? readWholeName(words, "expected")
+      : null,
+  )
+}
+
+/** Lists the longer names in `text` that start with `firstName`. */
+export function listFullNames(text: string, firstName: string): string[] {
+  const cue = new RegExp(`(?<!\\p{L})(?=${firstName.replaceAll(".", "\\.")} )`, "giu")
+  return readNamesAfter(text, cue, "expected").flatMap((name) =>
+    name && isLikelyFullName(name) ? name : [],
+  )
+}
+
 function isLikelyFullName(name: string): boolean {
   const [, secondWord] = name.split(" ")
-  return secondWord !== undefined && classifyWord(secondWord) !== "common"
+  return (
+    secondWord !== undefined &&
+    (/^\p{Lu}\p{Ll}/u.test(secondWord) || classifyWord(secondWord) !== "common")
+  )
 }
 
 /** Reads a correction such as "*Jon Smythe". */
@@ -92,7 +114,10 @@ function readSegmentNames(text: string): string[] {
     const name = readWholeName(words, "possible")
     if (!name) return []
     const isKnownName = classifyWord(name.split(" ")[0] ?? "") === "firstName"
-    return (index === 0 || isKnownName) && (isKnownName || name.includes(" ")) ? [name] : []
+    const hasNoEverydayWord = name.split(" ").every((word) => classifyWord(word) !== "common")
+    return (index === 0 || isKnownName || hasNoEverydayWord) && (isKnownName || name.includes(" "))
+      ? [name]
+      : []
   })
 }
 
@@ -109,11 +134,16 @@ export function listNameCandidates(line: Line, nextText: string): NameCandidate[
   if (/^\*|\*$/.test(text)) addNames("respelled", [readRespelledName(text)])
   if (label === "name")
     addNames("stated", [readWholeName(text, "expected") ?? readLeadingName(text, "expected")])
-  if (!label && NAME_PROMPT_PATTERN.test(prompt) && /\?|please|send/i.test(prompt))
+  if (
+    !label &&
+    NAME_PROMPT_PATTERN.test(prompt) &&
+    /\?|please|send|^.{0,30}name.{0,15}$/i.test(prompt) &&
+    !REFERRAL_PATTERN.test(prompt)
+  )
     addNames("stated", [readLeadingName(text.replace(ANSWER_LEAD_IN_PATTERN, ""), "expected")])
   addNames("stated", readNamesAfter(text, STATEMENT_PATTERN, "expected"))
   if (line.sender) addNames("sender", [readWholeName(getDisplayName(line.sender), "expected")])
-  addNames("introduced", readIntroducedNames(text))
+  addNames("introduced", [...readIntroducedNames(text), ...readNamesBeforeCue(text)])
   addNames("notification", readNamesAfter(text, NOTIFICATION_PATTERN, "possible"))
   if (ACTION_PATTERN.test(afterLeadingName)) addNames("notification", [leadingName])
   if (SIGN_OFF_LINE_PATTERN.test(prompt) || SIGN_OFF_LINE_PATTERN.test(text))

@@ -4,7 +4,9 @@ import { leadNameSchema } from "@wythe/domain/leads"
 import { listCustomerLines } from "../conversation/speakers"
 import type { Conversation, Line } from "../conversation/types"
 import { readLeadingName } from "../person-name"
+import { classifyWord } from "../vocabulary"
 import {
+  listFullNames,
   listNameCandidates,
   NAME_SOURCES,
   type NameCandidate,
@@ -45,7 +47,7 @@ function isCustomerName(
   if (isCertain) return true
   const isPlace =
     (isStreetType(words.at(-1) ?? "") && words.at(-1) !== "lane") ||
-    (source === "besideContact" &&
+    ((source === "besideContact" || classifyWord(words[0] ?? "") !== "firstName") &&
       postalIndex.townsByKey.has(createNameKey(name.replace(/ [A-Z]{2}$/, ""))))
   return !isPlace && !company.startsWithBrand(name)
 }
@@ -56,7 +58,10 @@ function extendsName(longName: string, name: string): boolean {
   const [firstWord = "", ...otherWords] = splitWords(name)
   if (longName.length <= name.length) return false
   if (otherWords.length === 0) return longWords.includes(firstWord)
-  return longWords[0] === firstWord && (longWords.at(-1) ?? "").startsWith(otherWords.at(-1) ?? "")
+  return (
+    (longWords[0] === firstWord || longWords[0]?.charAt(0) === firstWord) &&
+    (longWords.at(-1) ?? "").startsWith(otherWords.at(-1) ?? "")
+  )
 }
 
 /** Returns the fullest form of the customer's name as written, or null. */
@@ -77,7 +82,14 @@ export function extractName(conversation: Conversation): string | null {
     .flatMap(({ name }) => name ?? [])
   const [bestName] = names
   if (!bestName) return null
-  const name = names.reduce((fullest, other) => (extendsName(other, fullest) ? other : fullest))
+  const fullNames = bestName.includes(" ")
+    ? []
+    : lines
+        .flatMap(({ text }) => listFullNames(text, bestName))
+        .filter((name) => isCustomerName({ name, source: "introduced" }, conversation))
+  const name = [...names, ...fullNames].reduce((fullest, other) =>
+    extendsName(other, fullest) ? other : fullest,
+  )
   const lastName = name.includes(" ") ? undefined : findLastName(lines)
   return lastName && lastName !== name ? `${name} ${lastName}` : name
 }

@@ -14,7 +14,7 @@ import {
 } from "./mentions"
 
 const REFERENCE_PATTERN =
-  /\b(?:id|claim|policy|invoice|order|job|account|acct|permit|license|ref|reference|confirmation|tracking|case|ticket|parcel|entry|po|lead|request|code)\b(?: (?:number|no|is|was)\b|[ #:.]){0,6}$/i
+  /\b(?:id|claim|policy|invoice|order|job|account|acct|permit|license|ref|reference|confirmation|tracking|case|ticket|parcel|entry|po|lead|request|(?<!area )code)\b(?: (?:number|no|is|was)\b|[ #:.]){0,6}$/i
 const TOLL_FREE_PATTERN = /^\+18(?:00|33|44|55|66|77|88)/
 const PREFERRED_PATTERN = compilePhrases("cell, mobile, best, direct, prefer\\w*, [cm](?=:)")
 const OWN_NUMBER_PATTERN = compilePhrases(
@@ -35,6 +35,8 @@ function isCustomerPhone(mention: Mention<string>, { company }: Conversation): b
 function scorePhone({ line, sentenceBefore, sentenceAfter }: Mention<string>): number {
   // A caller ID gives way to a number that the caller states.
   if (/\b(?:voicemail|call|message) from:? $/i.test(sentenceBefore)) return 0
+  // "Mine is" sets the number apart from one given just before.
+  if (/\bmine(?: is|['’]?s) $/i.test(sentenceBefore)) return 4
   const isPreferred =
     PREFERRED_PATTERN.test(sentenceBefore) ||
     /^ (?:\(?cell\)|is (?:best|my cell))/i.test(sentenceAfter)

@@ -2,18 +2,27 @@ import { isDirection, isStreetType, splitWords } from "@wythe/domain/addresses"
 
 import type { PostalIndex } from "../../places/postal-codes"
 import type { Line } from "../conversation/types"
-import { compileWholePhrases } from "../patterns"
+import { compileWholePhrases, joinAlternatives } from "../patterns"
 import { isCapitalized } from "../vocabulary"
 import { readLocality, type WrittenLocality } from "./locality"
 import type { Span } from "./mentions"
 
 const MAX_ADDRESS_LENGTH = 140
-const HOUSE_NUMBER_PATTERN =
-  /(?<![\w$:/+-]|\d[.,])\d{1,6}(?:-\d{1,4}|-?[A-Za-z]| 1\/2)? (?=[\p{L}\d])/gu
+const NUMBER_WORD = joinAlternatives(`
+  one, two, three, four, five, six, seven, eight, nine, ten, eleven, twelve, [a-z]{3,5}teen,
+  (?:twen|thir|for|fif|six|seven|eigh|nine)ty, hundred, thousand, oh`)
+const WRITTEN_NUMBER = String.raw`(?<![\w$:/+-]|\d[.,])\d{1,6}(?:-\d{1,4}|-?[A-Za-z]| 1/2)? `
+const SPOKEN_NUMBER = String.raw`(?<=\b(?:at|address is) )(?:${NUMBER_WORD}[ -]){1,5}`
+const HOUSE_NUMBER_PATTERN = new RegExp(
+  String.raw`(?:${WRITTEN_NUMBER}|${SPOKEN_NUMBER})(?=[\p{L}\d])`,
+  "gu",
+)
 const STREET_WORDS_PATTERN =
   /^(?:(?:(?:[NSEW]|St|Mt|Ft)\.|\d{1,3}(?:st|nd|rd|th)|\p{L}[\p{L}'’-]*)(?: |(?![\p{L}\d]))){1,6}/iu
 const UNIT_PATTERN =
   /^(?:\.?,? (?:#|(?:apartment|apt|bldg|building|floor|fl|lot|ste|suite|unit)\b\.? ?#?) ?(?:[a-z]?-?\d[a-z\d-]{0,5}|[a-z]|rear)\b){1,2}/i
+const ADDRESS_PROMPT_PATTERN =
+  /\b(?:address|where)\w*\b.{0,40}\?|\b(?:what|which|your) (?:address|street|house|building)\b|^address\b/i
 const ROUTE_PATTERN = /^(?:(?:state|county|us|old) )?(?:route|rte?\.?|highway|hwy|road) \d{1,4}\b/i
 
 const PHRASE_NAME_PATTERN = /^(?:The|(?:Ave\w*|Blvd|Boulevard) of(?: the)?) \p{Lu}\p{L}+/u
@@ -74,11 +83,7 @@ function measureStreet(text: string, isExpected: boolean, index: PostalIndex): n
 }
 
 export function isAddressExpected({ label, prompt }: Line): boolean {
-  return (
-    label === "address" ||
-    label === "jobAddress" ||
-    /\b(?:address|where)\w*\b.{0,40}\?/i.test(prompt)
-  )
+  return label === "address" || label === "jobAddress" || ADDRESS_PROMPT_PATTERN.test(prompt)
 }
 
 /** Lists the street addresses in `line`, each with the town, state and ZIP code written after it. */

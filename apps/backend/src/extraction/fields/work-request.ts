@@ -11,6 +11,9 @@ const MAX_STATEMENT_COUNT = 4
 const NEED_PATTERN = compilePhrases(
   "need\\w*, want\\w*, like, looking, ours, mine, same, quote, estimate, price, can you, could you",
 )
+const QUOTE_REQUEST_PATTERN = compilePhrases(
+  "(?:quote|estimate|price|bid) (?:on|for|to) (?!me|us)\\w+, how much (?:to|for) \\w+",
+)
 /** The contractor's reply, in a thread without senders. */
 const REPLY_PATTERN = compilePhrases(`
   ^(?:we|i) (?:can|do|could)(?! (?:see|hear|not|have|need))(?!'t), ^depends, ^sounds like, ^that's (?:usually|probably),
@@ -48,7 +51,11 @@ export function extractWorkRequest(statements: Statement[]): string | null {
     const examples = asksForSame
       ? statements.filter(({ text }) => mentionsWork(text) || NEED_PATTERN.test(text))
       : []
-    return joinStatements([...workStatements, ...formEntries, ...examples], MAX_STATEMENT_COUNT)
+    const requests = statements.filter(({ text }) => QUOTE_REQUEST_PATTERN.test(text))
+    return joinStatements(
+      [...workStatements, ...formEntries, ...examples, ...requests],
+      MAX_STATEMENT_COUNT,
+    )
   }
   const knownWords = new Set(sentences.flatMap(({ text }) => listWorkWords(text)))
   const topics = workStatements.filter(

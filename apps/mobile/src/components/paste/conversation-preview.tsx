@@ -16,7 +16,6 @@ export function ConversationPreview({ text, onEdit }: ConversationPreviewProps):
         title="Conversation"
         subtitle={text.trim().slice(0, PREVIEW_LENGTH).replace(/\s+/g, " ")}
         subtitleLineCount={1}
-        accessibilityLabel="View conversation"
         hasChevron
         className="rounded-lg border"
         onPress={() => setSheetState("open")}
