@@ -41,8 +41,8 @@ test.describe("on the 20-photo plan", () => {
     )
 
     await expect(page.getByText("20/20")).toBeVisible()
-    await expect(getButton(page, "From library")).toBeDisabled()
-    await expect(getButton(page, "Take photo")).toBeDisabled()
+    await expect(getButton(page, /^From library/)).toBeDisabled()
+    await expect(getButton(page, /^Take photo/)).toBeDisabled()
     await expect.poll(async () => (await api.get(`/scans/${scanId}`)).photos.length).toBe(20)
   })
 
@@ -129,7 +129,7 @@ test.describe("on the 20-photo plan", () => {
 
     await goOffline(page)
     await page.reload()
-    await expect(getButton(page, "Submit")).toContainText("Needs connection")
+    await expect(getButton(page, /^Submit/)).toContainText("Needs connection")
     await page.unroute("**/api/attachments")
     await goOnline(page)
 
