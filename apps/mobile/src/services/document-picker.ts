@@ -1,6 +1,7 @@
 import { getDocumentAsync } from "expo-document-picker"
 
 import type { PickedFile } from "./picked-file"
+import { trackSystemScreen } from "./system-screen"
 
 export type DocumentPickerOptions = { mimeTypes: string[]; allowsMultiple?: boolean }
 
@@ -12,11 +13,13 @@ export type DocumentPicker = {
 export const documentPicker: DocumentPicker = {
   async pickDocuments({ mimeTypes, allowsMultiple = false }) {
     // On the web, base64 defaults to true and reads each whole file into a string.
-    const { assets } = await getDocumentAsync({
-      type: mimeTypes,
-      multiple: allowsMultiple,
-      base64: false,
-    })
+    const { assets } = await trackSystemScreen(() =>
+      getDocumentAsync({
+        type: mimeTypes,
+        multiple: allowsMultiple,
+        base64: false,
+      }),
+    )
     return (assets ?? []).map((asset) => ({
       uri: asset.uri,
       fileName: asset.name,

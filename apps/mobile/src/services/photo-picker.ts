@@ -4,6 +4,7 @@ import * as ImagePicker from "expo-image-picker"
 
 import type { PhotoPicker } from "./photo-picker-types"
 import type { PickedFile } from "./picked-file"
+import { trackSystemScreen } from "./system-screen"
 
 const TARGET_ID_KEY = "photo-picker/target-id"
 
@@ -37,18 +38,20 @@ export const photoPicker: PhotoPicker = {
     if (!permission.granted) return { status: "denied" }
 
     await AsyncStorage.setItem(TARGET_ID_KEY, targetId)
-    const result = await ImagePicker.launchCameraAsync(PICKER_OPTIONS)
+    const result = await trackSystemScreen(() => ImagePicker.launchCameraAsync(PICKER_OPTIONS))
     return { status: "granted", files: listPickedFiles(result) }
   },
 
   async pickPhotos({ targetId, selectionLimit }) {
     await AsyncStorage.setItem(TARGET_ID_KEY, targetId)
-    const result = await ImagePicker.launchImageLibraryAsync({
-      ...PICKER_OPTIONS,
-      allowsMultipleSelection: selectionLimit !== 1,
-      orderedSelection: true,
-      selectionLimit: selectionLimit ?? 0,
-    })
+    const result = await trackSystemScreen(() =>
+      ImagePicker.launchImageLibraryAsync({
+        ...PICKER_OPTIONS,
+        allowsMultipleSelection: selectionLimit !== 1,
+        orderedSelection: true,
+        selectionLimit: selectionLimit ?? 0,
+      }),
+    )
     return listPickedFiles(result)
   },
 

@@ -3,6 +3,7 @@ import { shareAsync } from "expo-sharing"
 import { Share } from "react-native"
 
 import { sharingService } from "./sharing"
+import { isSystemScreenOpen, reportAppTouch } from "./system-screen"
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }))
 
@@ -60,4 +61,14 @@ test("passes plain text to the system share sheet", async () => {
   await sharingService.shareText("https://wythe.example/quote")
 
   expect(share).toHaveBeenCalledWith({ message: "https://wythe.example/quote" })
+})
+
+test("a share sheet that never reports its result counts as closed once the app is touched", async () => {
+  jest.spyOn(Share, "share").mockReturnValue(new Promise(() => {}))
+  const outcome = sharingService.shareText("Join Wythe")
+
+  reportAppTouch()
+
+  await outcome
+  expect(isSystemScreenOpen()).toBe(false)
 })

@@ -3,6 +3,7 @@ import { shareAsync } from "expo-sharing"
 import { Share } from "react-native"
 
 import type { SharingService } from "./sharing-types"
+import { trackSystemScreen, waitForAppTouch } from "./system-screen"
 
 // The receiving app may read the file after shareAsync resolves, so the next share deletes it.
 function prepareSharedFile(fileName: string): File {
@@ -15,17 +16,18 @@ function prepareSharedFile(fileName: string): File {
 export const sharingService: SharingService = {
   async shareRemoteFile({ url, fileName, mimeType }) {
     const file = await File.downloadFileAsync(url, prepareSharedFile(fileName))
-    await shareAsync(file.uri, { mimeType, dialogTitle: fileName })
+    await trackSystemScreen(() => shareAsync(file.uri, { mimeType, dialogTitle: fileName }))
   },
 
   async shareTextFile({ text, fileName, mimeType }) {
     const file = prepareSharedFile(fileName)
     file.write(text)
-    await shareAsync(file.uri, { mimeType, dialogTitle: fileName })
+    await trackSystemScreen(() => shareAsync(file.uri, { mimeType, dialogTitle: fileName }))
   },
 
   async shareText(text) {
-    await Share.share({ message: text })
+    // On iOS, Share.share never settles when the user picks an app and then cancels in it.
+    await trackSystemScreen(() => Promise.race([Share.share({ message: text }), waitForAppTouch()]))
     return "shared"
   },
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
+import { launchImageLibraryAsync } from "expo-image-picker"
 import { useState } from "react"
 import { Modal, Platform } from "react-native"
 import { State } from "react-native-gesture-handler"
@@ -6,6 +7,13 @@ import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-han
 
 import { ActionSheet, SelectField, Sheet, Text, UiProvider } from "."
 import { pressButton, pressControl } from "../../../test/user-actions"
+import { createDeferred } from "../../../test/wait"
+import { photoPicker } from "../../services/photo-picker"
+
+jest.mock("expo-image-picker", () => ({
+  ...jest.requireActual("expo-image-picker"),
+  launchImageLibraryAsync: jest.fn(),
+}))
 
 function OpenSheet({ component: Component = Sheet, ...props }) {
   const [isOpen, setIsOpen] = useState(true)
@@ -54,6 +62,19 @@ test("a sheet closes when its header is dragged down", async () => {
   })
 
   await waitFor(() => expect(onClosed).toHaveBeenCalledTimes(1))
+})
+
+test("a sheet stays out of the way of the photo picker on iOS, and then returns", async () => {
+  await renderSheet()
+  const pickerResult = createDeferred()
+  launchImageLibraryAsync.mockReturnValue(pickerResult.promise)
+
+  await act(async () => void photoPicker.pickPhotos({ targetId: "1" }))
+  const isHiddenDuringPicker = screen.queryByText("Content") === null
+  await act(async () => pickerResult.resolve({ canceled: true, assets: null }))
+
+  expect(isHiddenDuringPicker).toBe(Platform.OS === "ios")
+  expect(screen.getByText("Content")).toBeOnTheScreen()
 })
 
 test("an action sheet disables an action and shows its disabledReason", async () => {
