@@ -34,6 +34,13 @@ test("throws a network error when the server is unreachable", async () => {
   await expect(signIn()).rejects.toMatchObject({ kind: "network" })
 })
 
+test("throws a network error for a response body that ended early", async () => {
+  const headers = { "Content-Type": "application/json" }
+  createStubServer().handle(ROUTE, () => new Response('{"token":"ab', { headers }))
+
+  await expect(signIn()).rejects.toMatchObject({ kind: "network" })
+})
+
 test("times out after 15 seconds", async () => {
   jest.useFakeTimers()
   createStubServer().handle(ROUTE, () => createDeferred().promise)

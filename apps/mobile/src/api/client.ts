@@ -83,7 +83,10 @@ export function createApiClient(options: ClientOptions): ApiClient {
       // The body is read here so that the timeout also covers a response that stalls halfway.
       const fetchResponse: RequestTask<HttpResponse> = async (signal) => {
         const response = await fetch(request, { signal })
-        return { status: response.status, headers: response.headers, body: await response.text() }
+        const body = await response.text()
+        // On Android, expo/fetch resolves with the text it has when the connection drops mid-body.
+        if (response.ok) JSON.parse(body)
+        return { status: response.status, headers: response.headers, body }
       }
       const { status, body } = await sendRequest(options, fetchResponse, request.signal)
       return new Response(body, { status })
