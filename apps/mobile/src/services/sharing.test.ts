@@ -38,6 +38,12 @@ test("keeps a file name with path separators inside the share directory", async 
   expect(getSharedFile().uri).toMatch(/\/shared\/\.\.-1-2\.pdf$/)
 })
 
+test("replaces the brackets that Android refuses in a file URI", async () => {
+  await sharingService.shareRemoteFile({ ...REPORT, fileName: "invoice[1].pdf" })
+
+  expect(getSharedFile().uri).toMatch(/\/invoice-1-\.pdf$/)
+})
+
 test("opens no share sheet when the download fails", async () => {
   jest.mocked(File.downloadFileAsync).mockRejectedValue(new Error("status 403"))
 

@@ -10,7 +10,8 @@ function prepareSharedFile(fileName: string): File {
   const directory = new Directory(Paths.cache, "shared")
   if (directory.exists) directory.delete()
   directory.create()
-  return new File(directory, fileName.replace(/[/\\:*?"<>|#%]/g, "-"))
+  // expo-file-system leaves brackets and "^" unescaped in the URI, and Android then refuses it.
+  return new File(directory, fileName.replace(/[/\\:*?"<>|#%[\]^]/g, "-"))
 }
 
 export const sharingService: SharingService = {
