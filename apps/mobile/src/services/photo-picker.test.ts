@@ -67,6 +67,15 @@ test("describes the re-encoded file and not its HEIC source", async () => {
   expect(files).toEqual([JPEG_FILE])
 })
 
+test("adds the extension to a source name that has none", async () => {
+  const assets = [{ uri: JPEG_FILE.uri, fileName: "IMG_7" }]
+  picker.launchImageLibraryAsync.mockResolvedValue({ canceled: false, assets })
+
+  const files = await photoPicker.pickPhotos({ targetId: "finding-1" })
+
+  expect(files).toEqual([JPEG_FILE])
+})
+
 test("recovers a pending result for the target that opened the picker", async () => {
   await photoPicker.pickPhotos({ targetId: "finding-1" })
   picker.getPendingResultAsync.mockResolvedValue(HEIC_RESULT)

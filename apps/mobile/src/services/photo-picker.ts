@@ -22,7 +22,7 @@ function convertAsset(asset: ImagePicker.ImagePickerAsset): PickedFile {
   const file = new File(asset.uri)
   return {
     uri: asset.uri,
-    fileName: asset.fileName?.replace(/\.[^.]+$/, file.extension) ?? file.name,
+    fileName: asset.fileName?.replace(/(\.[^.]+)?$/, file.extension) ?? file.name,
     mimeType: file.type,
     byteCount: file.size,
   }
