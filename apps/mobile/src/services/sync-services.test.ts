@@ -64,6 +64,18 @@ test("reports the current network state, and a network with no internet as conne
   expect(states).toEqual([false, true])
 })
 
+test("does not report a network state that repeats the last one", async () => {
+  const state = { type: "CELLULAR", isConnected: true, isInternetReachable: true }
+  jest.mocked(getNetworkStateAsync).mockResolvedValue(state)
+  const listener = jest.fn()
+  networkMonitor.subscribe(listener)
+  await waitUntil(() => listener.mock.calls.length === 1)
+
+  jest.mocked(addNetworkStateListener).mock.lastCall[0](state)
+
+  expect(listener).toHaveBeenCalledTimes(1)
+})
+
 test("reports only the move to the foreground", () => {
   const addEventListener = jest.spyOn(AppState, "addEventListener")
   const listener = jest.fn()
