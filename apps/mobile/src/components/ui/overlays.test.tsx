@@ -1,11 +1,11 @@
-import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native"
+import { act, fireEvent, render, screen, waitFor, within } from "@testing-library/react-native"
 import { launchImageLibraryAsync } from "expo-image-picker"
 import { useState } from "react"
-import { Modal, Platform } from "react-native"
+import { DeviceEventEmitter, Modal, Platform, ScrollView, TextInput } from "react-native"
 import { State } from "react-native-gesture-handler"
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils"
 
-import { ActionSheet, SelectField, Sheet, Text, UiProvider } from "."
+import { ActionSheet, Button, SelectField, Sheet, Text, UiProvider, useToast } from "."
 import { pressButton, pressControl } from "../../../test/user-actions"
 import { createDeferred } from "../../../test/wait"
 import { photoPicker } from "../../services/photo-picker"
@@ -20,11 +20,17 @@ function OpenSheet({ component: Component = Sheet, ...props }) {
   return <Component title="Options" isOpen={isOpen} onClose={() => setIsOpen(false)} {...props} />
 }
 
+function ToastButton() {
+  const showToast = useToast()
+  return <Button label="Save" onPress={() => showToast({ message: "Not saved", isError: true })} />
+}
+
 async function renderSheet() {
   const onClosed = jest.fn()
   render(
     <OpenSheet onClosed={onClosed}>
       <Text>Content</Text>
+      <ToastButton />
     </OpenSheet>,
     { wrapper: UiProvider },
   )
@@ -75,6 +81,36 @@ test("a sheet stays out of the way of the photo picker on iOS, and then returns"
 
   expect(isHiddenDuringPicker).toBe(Platform.OS === "ios")
   expect(screen.getByText("Content")).toBeOnTheScreen()
+})
+
+test("a toast shows inside an open sheet, not under it", async () => {
+  await renderSheet()
+
+  await pressButton("Save")
+
+  expect(within(screen.UNSAFE_getByType(Sheet)).getByText("Not saved")).toBeOnTheScreen()
+  expect(screen.getAllByText("Not saved")).toHaveLength(1)
+})
+
+test("a toast stays when its sheet closes", async () => {
+  await renderSheet()
+  await pressButton("Save")
+
+  await pressButton("Close")
+
+  expect(screen.getByText("Not saved")).toBeOnTheScreen()
+})
+
+test("a sheet scrolls to the focused field when the keyboard opens on iOS", async () => {
+  await renderSheet()
+  const { scrollTo } = screen.UNSAFE_getByType(ScrollView).instance
+  jest.spyOn(TextInput.State, "currentlyFocusedInput").mockReturnValueOnce({
+    measureLayout: (_content, onMeasured) => onMeasured(0, 500),
+  })
+
+  act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates: { height: 300 } }))
+
+  expect(scrollTo.mock.calls).toEqual(Platform.OS === "ios" ? [[{ y: 460 }]] : [])
 })
 
 test("an action sheet disables an action and shows its disabledReason", async () => {

@@ -16,6 +16,8 @@ import { IconButton } from "./icon-button"
 import { Overlay } from "./overlay"
 import { Text } from "./text"
 import { SPRING_CONFIG } from "./theme"
+import { SheetToast } from "./toast"
+import { useFocusedFieldScroll } from "./use-focused-field-scroll"
 import { useWindowInsets } from "./window-insets"
 
 const CLOSE_DURATION_MS = 150
@@ -74,6 +76,7 @@ function SheetPanel({
   const insets = useWindowInsets()
   const { isWide } = useBreakpoints()
   const { height: windowHeight } = useWindowDimensions()
+  const { scrollRef, contentRef } = useFocusedFieldScroll()
   const openFraction = useSharedValue(0)
   const dragDistance = useSharedValue(0)
 
@@ -109,7 +112,7 @@ function SheetPanel({
           aria-hidden
           tabIndex={-1}
           onPress={() => onClose()}
-          className="flex-1 bg-scrim"
+          className="bg-scrim flex-1"
         />
       </Animated.View>
       <KeyboardAvoidingView
@@ -123,14 +126,14 @@ function SheetPanel({
         >
           <View
             className={cn(
-              "shrink grow overflow-hidden bg-card",
+              "bg-card shrink grow overflow-hidden",
               isWide ? "rounded-xl" : "rounded-t-xl",
             )}
             style={{ paddingBottom: isWide ? 4 : insets.bottom }}
           >
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} className="pt-2.5 pb-1">
-                {!isWide && <View className="h-1 w-10 self-center rounded-full bg-input" />}
+                {!isWide && <View className="bg-input h-1 w-10 self-center rounded-full" />}
                 <View className="min-h-14 flex-row items-center gap-2 pr-1.5 pl-4">
                   <View className="flex-1 py-1">
                     <Text variant="heading" headingLevel={2}>
@@ -145,14 +148,21 @@ function SheetPanel({
             {hasList ? (
               <View className={cn("flex-1", contentClassName)}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-                <View className={cn("pb-3", contentClassName)}>{children}</View>
+              <ScrollView
+                ref={scrollRef}
+                keyboardShouldPersistTaps="handled"
+                alwaysBounceVertical={false}
+              >
+                <View ref={contentRef} className={cn("pb-3", contentClassName)}>
+                  {children}
+                </View>
               </ScrollView>
             )}
             {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
           </View>
         </Animated.View>
       </KeyboardAvoidingView>
+      {isOpen && <SheetToast />}
     </View>
   )
 }

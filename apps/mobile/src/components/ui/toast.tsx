@@ -1,4 +1,15 @@
-import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react"
+import {
+  createContext,
+  type Dispatch,
+  type ReactElement,
+  type ReactNode,
+  type SetStateAction,
+  use,
+  useEffect,
+  useId,
+  useLayoutEffect,
+  useState,
+} from "react"
 import { AccessibilityInfo, Pressable, StyleSheet, View } from "react-native"
 import { KeyboardStickyView } from "react-native-keyboard-controller"
 
@@ -12,6 +23,7 @@ const LONG_DURATION_MS = 7000
 /** Clears the tab bar and a screen's bottom action bar. */
 const BOTTOM_OFFSET = 92
 const DOCKED_BOTTOM_OFFSET = 8
+const SHEET_TOP_OFFSET = 8
 
 export type Toast = {
   message: string
@@ -23,7 +35,21 @@ export type Toast = {
 
 type ShowToast = (toast: Toast) => void
 
+type ToastOutlets = {
+  toastBar: ReactNode
+  pointerEvents: "box-none" | "none"
+  /** The mounted SheetToasts, in mount order. The last one shows `toastBar`. */
+  outletIds: string[]
+  setOutletIds: Dispatch<SetStateAction<string[]>>
+}
+
 const ToastContext = createContext<ShowToast | null>(null)
+const ToastOutletsContext = createContext<ToastOutlets>({
+  toastBar: null,
+  pointerEvents: "none",
+  outletIds: [],
+  setOutletIds: () => {},
+})
 
 /** Returns a function that shows a toast in place of the current one. */
 export function useToast(): ShowToast {
@@ -35,6 +61,9 @@ export function useToast(): ShowToast {
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const insets = useWindowInsets()
   const [toast, setToast] = useState<Toast | null>(null)
+  const [outletIds, setOutletIds] = useState<string[]>([])
+  const toastBar = toast && <ToastBar {...toast} onDismiss={() => setToast(null)} />
+  const pointerEvents = toast?.action ? "box-none" : "none"
 
   useEffect(() => {
     if (!toast) return
@@ -46,19 +75,43 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
   return (
     <ToastContext value={setToast}>
-      {children}
+      <ToastOutletsContext value={{ toastBar, pointerEvents, outletIds, setOutletIds }}>
+        {children}
+      </ToastOutletsContext>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}
         role="status"
-        pointerEvents={toast?.action ? "box-none" : "none"}
+        pointerEvents={pointerEvents}
         style={[
           styles.container,
           { bottom: insets.bottom + (toast?.isDocked ? DOCKED_BOTTOM_OFFSET : BOTTOM_OFFSET) },
         ]}
       >
-        {toast && <ToastBar {...toast} onDismiss={() => setToast(null)} />}
+        {outletIds.length === 0 && toastBar}
       </KeyboardStickyView>
     </ToastContext>
+  )
+}
+
+/** Shows the toast while a sheet covers the app, at the top, where it hides none of the sheet's buttons. */
+export function SheetToast(): ReactElement {
+  const id = useId()
+  const insets = useWindowInsets()
+  const { toastBar, pointerEvents, outletIds, setOutletIds } = use(ToastOutletsContext)
+
+  useLayoutEffect(() => {
+    setOutletIds((ids) => [...ids, id])
+    return () => setOutletIds((ids) => ids.filter((otherId) => otherId !== id))
+  }, [id, setOutletIds])
+
+  return (
+    <View
+      role="status"
+      pointerEvents={pointerEvents}
+      style={[styles.container, { top: insets.top + SHEET_TOP_OFFSET }]}
+    >
+      {outletIds.at(-1) === id && toastBar}
+    </View>
   )
 }
 
