@@ -13,6 +13,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 
+import { reportAppTouch } from "../../services/system-screen"
 import { ConfirmProvider } from "./confirm-dialog"
 import { ToastProvider } from "./toast"
 import { WindowInsetsProvider } from "./window-insets"
@@ -45,7 +46,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
         <WindowInsetsProvider>
           <KeyboardProvider>
             <StatusBar style="auto" />
-            <View className="flex-1 bg-background">
+            <View className="flex-1 bg-background" onTouchStart={reportAppTouch}>
               <ConfirmProvider>
                 <ToastProvider>{children}</ToastProvider>
               </ConfirmProvider>
