@@ -33,7 +33,12 @@ export function StackNavigator({ viewer }: { viewer: Viewer }): ReactElement {
   const tabs = listPermittedTabs(viewer)
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false, presentation: SCENE_PRESENTATION }}
+      screenOptions={{
+        headerShown: false,
+        presentation: SCENE_PRESENTATION,
+        // On iOS 26 a drag to the right anywhere goes back: on the map, a seek bar or a signature too.
+        fullScreenGestureEnabled: false,
+      }}
       layout={({ state, descriptors, children }) => (
         <SplitView tabs={tabs} state={state} descriptors={descriptors}>
           {children}

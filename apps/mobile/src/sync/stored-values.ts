@@ -1,11 +1,13 @@
 import type { AccountContext } from "./account"
-import { createStore } from "./store"
+import { createStore, type ReadonlyStore } from "./store"
 
 /** Small JSON values of one account, readable synchronously once loaded. */
 export type StoredValues = {
   load: () => Promise<void>
   subscribe: (listener: () => void) => () => void
   get: (name: string) => unknown
+  /** True from a failed write until a write succeeds. The values stay readable in memory. */
+  hasWriteFailed: ReadonlyStore<boolean>
   /** Takes effect in memory at once. An undefined `value` removes the entry. */
   set: (name: string, value: unknown) => void
 }
@@ -18,6 +20,7 @@ export function createStoredValues(
   const keyPrefix = `${namespace}/${kind}/`
   const valuesByKey = new Map<string, unknown>()
   const revision = createStore(0)
+  const hasWriteFailed = createStore(false)
 
   async function loadValue(key: string): Promise<void> {
     const json = await keyValueStore.read(key)
@@ -27,6 +30,7 @@ export function createStoredValues(
   return {
     subscribe: revision.subscribe,
     get: (name) => valuesByKey.get(keyPrefix + name),
+    hasWriteFailed,
     async load() {
       const keys = await keyValueStore.listKeys(keyPrefix)
       await Promise.all(keys.map((key) => loadValue(key).catch(logError)))
@@ -39,8 +43,13 @@ export function createStoredValues(
         value === undefined
           ? keyValueStore.remove([key])
           : keyValueStore.write([[key, JSON.stringify(value)]])
-      // The value stays in memory, and saving the form reports a full disk to the user.
-      write.catch(logError)
+      write.then(
+        () => hasWriteFailed.set(false),
+        (error: unknown) => {
+          logError(error)
+          hasWriteFailed.set(true)
+        },
+      )
     },
   }
 }

@@ -1,7 +1,11 @@
-import { useCallback, useSyncExternalStore } from "react"
+import { useCallback, useEffect, useSyncExternalStore } from "react"
 
+import { useToast } from "../../components/ui"
 import type { StoredValues } from "../../sync/stored-values"
 import { useSyncEngine } from "./use-sync-engine"
+
+const DRAFT_FAILURE_MESSAGE =
+  "Your draft isn’t saved on this device. Free up some storage, and keep Wythe open until you’ve saved it."
 
 type StoredValue<Value> = [value: Value, setValue: (value: Value) => void, clearValue: () => void]
 
@@ -18,7 +22,17 @@ function useStoredValue<Value>(
 
 /** Form input that survives leaving the screen and restarting the app. Clear it after saving. */
 export function useDraft<Value>(name: string, defaultValue: Value): StoredValue<Value> {
-  return useStoredValue(useSyncEngine().drafts, name, defaultValue)
+  const { drafts } = useSyncEngine()
+  const showToast = useToast()
+  useEffect(
+    () =>
+      drafts.hasWriteFailed.subscribe(() => {
+        if (drafts.hasWriteFailed.get())
+          showToast({ message: DRAFT_FAILURE_MESSAGE, isError: true })
+      }),
+    [drafts, showToast],
+  )
+  return useStoredValue(drafts, name, defaultValue)
 }
 
 export function usePreference<Value>(name: string, defaultValue: Value): StoredValue<Value> {

@@ -55,6 +55,14 @@ test("does not cache a response that is not an image", async () => {
   expect(client.device.imageFileStore.files.size).toBe(0)
 })
 
+test("does not cache a download that ended early", async () => {
+  const headers = { "Content-Type": "image/jpeg", "Content-Length": "1000" }
+  const client = await startWithImage(() => new Response("jpeg", { headers }))
+
+  await expect(readImage(client)).rejects.toMatchObject({ kind: "network" })
+  expect(client.device.imageFileStore.files.size).toBe(0)
+})
+
 test("shows a queued photo from its file", async () => {
   const client = await startClient({ isOnline: false })
   client.device.addFile(createPickedPhoto().uri, "picked bytes")

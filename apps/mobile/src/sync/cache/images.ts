@@ -35,11 +35,13 @@ export function createImages(
     const download = async (requestSignal: AbortSignal): Promise<Download> => {
       const response = await fetch(serverUrl + url, { signal: requestSignal })
       const contentType = response.headers.get("Content-Type") ?? ""
-      return {
-        status: response.status,
-        contentType,
-        bytes: new Uint8Array(await response.arrayBuffer()),
+      const bytes = new Uint8Array(await response.arrayBuffer())
+      // On Android, expo/fetch resolves with the bytes it has when the connection drops mid-body.
+      const contentLength = Number(response.headers.get("Content-Length"))
+      if (bytes.length < contentLength) {
+        throw new Error(`Download ended after ${bytes.length} of ${contentLength} bytes`)
       }
+      return { status: response.status, contentType, bytes }
     }
     return runWithTimeout(download, [signal], DOWNLOAD_TIMEOUT_MS)
   }

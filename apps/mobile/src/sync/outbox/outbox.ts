@@ -15,6 +15,8 @@ export type Outbox = Pick<OutboxStorage, "operations" | "quarantinedIds"> & {
   discardUnsent: (subjectId: string) => Promise<boolean>
   /** Removes a rejected operation, with the operations that only change what it would create. */
   discard: (id: string) => Promise<boolean>
+  /** Like `discard`, for an operation that keeps failing, and that the server may have applied. */
+  discardAttempted: (operation: Operation) => Promise<void>
   discardQuarantined: (id: string) => Promise<void>
   retry: (ids: string[]) => Promise<void>
   /** Runs the recovery action of a rejected operation, and retries those rejected like it. */
@@ -48,6 +50,14 @@ export function createOutbox(
   async function discardWithEdits(root: Operation | undefined): Promise<boolean> {
     if (!root || !isUnapplied(root)) return false
     return undo(listOperationsToDiscard(operations.get(), root).map(({ id }) => id))
+  }
+
+  function discardAttempted(root: Operation): Promise<void> {
+    return storage.runExclusive(async () => {
+      const [current] = await storage.reload([root.id])
+      if (!current || !isUnsent(current)) return
+      await storage.remove(listOperationsToDiscard(operations.get(), current).map(({ id }) => id))
+    })
   }
 
   function retry(ids: string[]): Promise<void> {
@@ -102,6 +112,7 @@ export function createOutbox(
     undo,
     discardUnsent: (subjectId) => discardWithEdits(findCreate(operations.get(), subjectId)),
     discard: (id) => discardWithEdits(operations.get().find((operation) => operation.id === id)),
+    discardAttempted,
     discardQuarantined: (id) => storage.runExclusive(() => storage.remove([id])),
     retry,
     recover,
