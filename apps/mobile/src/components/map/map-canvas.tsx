@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react"
-import { View } from "react-native"
+import { Platform, View } from "react-native"
 
 import type { Schemas } from "../../api/types"
 import type { MapCamera } from "../../hooks/map/use-map-camera"
@@ -15,9 +15,11 @@ import MapPage from "./page/map-page"
 
 const USER_POSITION_ZOOM = 18
 
-// The specification names react-native-webview. The page fills the view and handles every gesture itself.
+// The page fills the view and handles every gesture itself.
 const WEB_VIEW_OPTIONS = {
-  useExpoDOMWebView: false,
+  // On Android, react-native-webview 13.16 passes the props after the page's script has run, and the
+  // page stays blank: https://github.com/expo/expo/issues/47373
+  useExpoDOMWebView: Platform.OS === "android",
   scrollEnabled: false,
   bounces: false,
   contentInsetAdjustmentBehavior: "never",
