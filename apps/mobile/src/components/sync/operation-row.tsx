@@ -8,6 +8,7 @@ import { useStore, useSyncEngine } from "../../hooks/sync/use-sync-engine"
 import type { Operation } from "../../sync/outbox/operation"
 import type { Transfer } from "../../sync/outbox/sender"
 import { Icon, type IconName, IconTile, ProgressBar, Text } from "../ui"
+import { FailureActions } from "./failure-actions"
 import { RejectionActions } from "./rejection-actions"
 
 const THUMBNAIL_STYLE = { width: "100%", height: "100%" } as const
@@ -26,7 +27,7 @@ export function OperationRow({ operation }: { operation: Operation }): ReactElem
 
   if (rejection) {
     return (
-      <View className="flex-row gap-3 border-b border-border px-4 py-3">
+      <View className="border-border flex-row gap-3 border-b px-4 py-3">
         <IconTile icon="alert-circle" tone="destructive" />
         <View className="flex-1 gap-0.5">
           <Text variant="strong">{description.title}</Text>
@@ -45,7 +46,7 @@ export function OperationRow({ operation }: { operation: Operation }): ReactElem
   }
 
   return (
-    <View className="flex-row items-center gap-3 border-b border-border px-4 py-3">
+    <View className="border-border flex-row items-center gap-3 border-b px-4 py-3">
       {file?.mimeType.startsWith("image/") ? (
         <Thumbnail attachmentId={operation.subjectId} />
       ) : (
@@ -63,6 +64,9 @@ export function OperationRow({ operation }: { operation: Operation }): ReactElem
             className="mt-1"
           />
         )}
+        {transfer.failureMessage ? (
+          <FailureActions operation={operation} text={description.text} />
+        ) : null}
       </View>
       {transfer.sentRatio === undefined && <Icon name="clock" color="muted-foreground" />}
     </View>
@@ -72,7 +76,7 @@ export function OperationRow({ operation }: { operation: Operation }): ReactElem
 function Thumbnail({ attachmentId }: { attachmentId: string }): ReactElement {
   const { uri } = useAttachmentImage(attachmentId, "thumbnail")
   return (
-    <View className="size-11 overflow-hidden rounded-md bg-muted">
+    <View className="bg-muted size-11 overflow-hidden rounded-md">
       <Image source={uri} alt="" style={THUMBNAIL_STYLE} />
     </View>
   )

@@ -4,18 +4,17 @@ import { View } from "react-native"
 
 import { getErrorMessage } from "../../api/errors"
 import { useIsOnline, useSyncEngine } from "../../hooks/sync/use-sync-engine"
-import { useServices } from "../../services/context"
 import type { OperationDescription } from "../../sync/operations/define"
 import type { Operation } from "../../sync/outbox/operation"
-import { listOperationsToDiscard } from "../../sync/outbox/ordering"
-import { Banner, Button, formatCount } from "../ui"
+import { Banner, Button } from "../ui"
+import { CopyTextButton } from "./copy-text-button"
 import { DiscardPrompt } from "./discard-prompt"
+import { describeDiscardedChanges } from "./discard-wording"
 
 type RejectionActionsProps = { operation: Operation; description: OperationDescription }
 
 export function RejectionActions({ operation, description }: RejectionActionsProps): ReactElement {
   const { outbox } = useSyncEngine()
-  const { clipboard } = useServices()
   const isOnline = useIsOnline()
   const [isConfirming, setIsConfirming] = useState(false)
   const { recovery } = operation.definition
@@ -25,17 +24,13 @@ export function RejectionActions({ operation, description }: RejectionActionsPro
   const resend = useMutation({
     mutationFn: () => (recoveryLabel ? outbox.recover(operation) : outbox.retry([operation.id])),
   })
-  const copy = useMutation({ mutationFn: clipboard.copyText })
-  const error = resend.error ?? copy.error
   const { text } = description
 
   if (isConfirming) {
-    const editCount = listOperationsToDiscard(outbox.operations.get(), operation).length - 1
-    const subject =
-      editCount > 0 ? `this and ${formatCount(editCount, "later change")} to it` : "this change"
+    const changes = describeDiscardedChanges(outbox.operations.get(), operation)
     return (
       <DiscardPrompt
-        question={`Discard ${subject}? This can't be undone.`}
+        question={`Discard ${changes}? This can't be undone.`}
         onDiscard={() => outbox.discard(operation.id)}
         onKeep={() => setIsConfirming(false)}
       />
@@ -44,7 +39,7 @@ export function RejectionActions({ operation, description }: RejectionActionsPro
 
   return (
     <View className="gap-2 pt-2">
-      {error && <Banner tone="destructive" title={getErrorMessage(error)} />}
+      {resend.error && <Banner tone="destructive" title={getErrorMessage(resend.error)} />}
       <View className="flex-row flex-wrap gap-2">
         <Button
           label="Discard"
@@ -62,15 +57,7 @@ export function RejectionActions({ operation, description }: RejectionActionsPro
           className="grow"
         />
       </View>
-      {text ? (
-        <Button
-          label={copy.isSuccess ? "Copied" : "Copy text"}
-          icon={copy.isSuccess ? "check" : "copy"}
-          variant="secondary"
-          size="compact"
-          onPress={() => copy.mutate(text)}
-        />
-      ) : null}
+      {text ? <CopyTextButton text={text} /> : null}
     </View>
   )
 }

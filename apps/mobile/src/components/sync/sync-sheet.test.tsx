@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native"
+import { fireEvent, screen, waitFor } from "@testing-library/react-native"
 
 import { FakeDevice } from "../../../test/fakes/fake-device"
 import { createPickedPhoto } from "../../../test/fakes/fake-photo-picker"
@@ -18,6 +18,15 @@ async function openSheetWithRejectedNote() {
   await app.setOnline(true)
   await pressButton(/^.?1 change needs attention/)
   await screen.findByText("Note · Priya Raman")
+  return app
+}
+
+async function openSheetWithFailingNote() {
+  const app = await renderAppWithQueuedNote()
+  app.server.handle(NOTE_ROUTE, () => createProblem(500, "internal_error", "The server failed."))
+  await pressButton(/Offline/)
+  await app.setOnline(true)
+  await screen.findByText("Trying again soon. The server failed.")
   return app
 }
 
@@ -74,6 +83,34 @@ test("Discard removes a rejected change only after a confirmation", async () => 
   await pressButton("Yes, discard")
 
   await waitFor(() => expect(screen.queryByText(NOTE_BODY)).toBeNull())
+})
+
+test("Copy text copies a change that the server keeps failing on", async () => {
+  const { services } = await openSheetWithFailingNote()
+
+  await pressButton("Copy text")
+
+  await screen.findByText("Copied")
+  expect(await services.clipboard.readText()).toBe(NOTE_BODY)
+})
+
+test("Discard removes a change that the server keeps failing on", async () => {
+  await openSheetWithFailingNote()
+  await pressButton("Discard")
+
+  await pressButton("Yes, discard")
+
+  expect(await screen.findByText("Nothing to send")).toBeOnTheScreen()
+})
+
+test("warns when a draft cannot be stored, and keeps its text on screen", async () => {
+  const { device } = await renderAppWithQueuedNote()
+  device.keyValueStore.isFull = true
+
+  fireEvent.changeText(screen.getByLabelText("Add a note"), "Flue liner is cracked")
+
+  expect(await screen.findByText(/^Your draft isn’t saved/)).toBeOnTheScreen()
+  expect(screen.getByLabelText("Add a note")).toHaveDisplayValue("Flue liner is cracked")
 })
 
 test("shows an unreadable change instead of dropping it", async () => {
