@@ -58,6 +58,39 @@ test("reports the progress of the first sync", async () => {
   expect(client.engine.feedState.get().firstSyncRatio).toBe(0.25)
 })
 
+test("restores every page of a backlog after a restart", async () => {
+  const client = await startClient({ isOnline: false })
+  // These ids share a bucket of the stored list.
+  for (const id of ["1-ff", "2-ff"]) client.server.saveLead(id)
+  client.setOnline(true)
+  await client.engine.syncNow()
+
+  client.setOnline(false)
+  await client.restart()
+
+  expect(listLeadIds(client).sort()).toEqual(["1-ff", "2-ff", "a", "b"])
+})
+
+test("fetches a change again when storing it failed before a restart", async () => {
+  const client = await startClient()
+  const logError = jest.spyOn(console, "error").mockImplementation(() => {})
+  const { cacheStore } = client.device
+  const { write } = cacheStore
+  cacheStore.write = (namespace, changes) =>
+    changes.some(({ collection }) => collection === "summary:lead")
+      ? Promise.reject(new Error("Disk full"))
+      : write(namespace, changes)
+  client.server.saveLead("c")
+  await client.engine.syncNow()
+
+  await client.restart()
+  cacheStore.write = write
+  await client.engine.syncNow()
+  logError.mockRestore()
+
+  expect(listLeadIds(client)).toContain("c")
+})
+
 test("removes a deleted record, also from the stored list", async () => {
   const client = await startClient()
   client.server.publish({ tombstones: [{ entityType: "lead", id: "a", mergedIntoId: null }] })

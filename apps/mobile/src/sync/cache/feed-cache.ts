@@ -1,13 +1,14 @@
 import type { CacheChange } from "../../services/sync-types"
 import type { AccountContext } from "../account"
-import type { RecordReference, Summary } from "../entities/define"
+import type { RecordReference } from "../entities/define"
 import { listEntitiesByType } from "../entities/registry"
 import { createStore, type ReadonlyStore } from "../store"
 import type { Queries } from "./queries"
 import type { RecordChanges, Records, Tombstone } from "./records"
+import { createStoredLists } from "./stored-lists"
 
 /** Increment when a release cannot read the summaries or details that an earlier one stored. */
-const CACHE_VERSION = 1
+const CACHE_VERSION = 2
 
 const STATE_COLLECTION = "state"
 const MERGE_COLLECTION = "merge"
@@ -27,7 +28,7 @@ export type FeedState = StoredPosition & {
   firstSyncRatio: number | null
 }
 
-/** Commits each page of the change feed with its cursor, and restores the lists at launch. */
+/** Applies and stores the pages of the change feed, and restores the lists at launch. */
 export type FeedCache = {
   state: ReadonlyStore<FeedState>
   load: () => Promise<void>
@@ -35,29 +36,14 @@ export type FeedCache = {
   clear: () => Promise<void>
 }
 
-const getSummaryCollection = (entityType: string): string => `summary:${entityType}`
-
-function listSummaryChanges({ summaries, tombstones }: RecordChanges): CacheChange[] {
-  const upserts = Object.entries(summaries).flatMap(([entityType, rows]) =>
-    rows.map((row) => ({
-      collection: getSummaryCollection(entityType),
-      key: row.id,
-      value: JSON.stringify(row),
-    })),
-  )
-  const removals = tombstones.map(({ entityType, id }) => ({
-    collection: getSummaryCollection(entityType),
-    key: id,
-    value: null,
-  }))
-  const merges = tombstones
+function listMergeChanges({ tombstones }: RecordChanges): CacheChange[] {
+  return tombstones
     .filter(({ mergedIntoId }) => mergedIntoId !== null)
     .map((tombstone) => ({
       collection: MERGE_COLLECTION,
       key: tombstone.id,
       value: JSON.stringify(tombstone),
     }))
-  return [...upserts, ...removals, ...merges]
 }
 
 function listChangedRecords({ summaries, tombstones, invalidations }: FeedPage): RecordReference[] {
@@ -68,11 +54,13 @@ function listChangedRecords({ summaries, tombstones, invalidations }: FeedPage):
 }
 
 export function createFeedCache(
-  { account, namespace, services, signal, logError }: AccountContext,
+  context: AccountContext,
   records: Records,
   queries: Queries,
 ): FeedCache {
+  const { account, namespace, services, signal, logError } = context
   const { cacheStore } = services
+  const storedLists = createStoredLists(context)
   // A cursor is valid only for the role and the lists that it was read with.
   const version = [CACHE_VERSION, account.role, ...listEntitiesByType.keys()].join()
   const emptyState = { cursor: undefined, lastSyncedAt: null, firstSyncRatio: null }
@@ -86,6 +74,7 @@ export function createFeedCache(
 
   async function clear(): Promise<void> {
     await cacheStore.clear(namespace)
+    storedLists.clear()
     firstSyncCount = 0
     state.set({ ...emptyState, isCacheLoaded: true })
     records.clearServerData()
@@ -102,12 +91,20 @@ export function createFeedCache(
       tombstones: await readCollection<Tombstone>(MERGE_COLLECTION),
     })
     for (const entityType of listEntitiesByType.keys()) {
-      const rows = await readCollection<Summary>(getSummaryCollection(entityType))
+      const rows = await storedLists.load(entityType)
       records.applyChanges({ summaries: { [entityType]: rows }, tombstones: [] })
     }
     await queries.load()
     const { cursor, lastSyncedAt } = position
     state.set({ cursor, lastSyncedAt, firstSyncRatio: null, isCacheLoaded: true })
+  }
+
+  // The cursor is written last: after an interruption, the changes are delivered again.
+  async function storeLists(position: StoredPosition): Promise<void> {
+    await storedLists.flush()
+    if (signal.aborted) return
+    const value = JSON.stringify({ ...position, version })
+    await cacheStore.write(namespace, [{ collection: STATE_COLLECTION, key: "position", value }])
   }
 
   return {
@@ -127,18 +124,16 @@ export function createFeedCache(
       const changedRecords = listChangedRecords(page)
       const lastSyncedAt = page.hasMore ? state.get().lastSyncedAt : new Date().toISOString()
       const position = { cursor: page.cursor, lastSyncedAt }
-      await cacheStore.write(namespace, [
-        ...listSummaryChanges(page),
-        ...queries.invalidate(changedRecords),
-        {
-          collection: STATE_COLLECTION,
-          key: "position",
-          value: JSON.stringify({ ...position, version }),
-        },
-      ])
+      const changes = [...listMergeChanges(page), ...queries.invalidate(changedRecords)]
+      if (changes.length > 0) await cacheStore.write(namespace, changes)
       if (signal.aborted) return
 
+      storedLists.applyChanges(page)
       if (changedRecords.length > 0) records.applyChanges(page)
+      // A full page touches nearly every bucket, so a backlog is stored once, after its last page.
+      if (!page.hasMore) await storeLists(position)
+      if (signal.aborted) return
+
       firstSyncCount += changedRecords.length
       const firstSyncRatio =
         lastSyncedAt === null

@@ -43,6 +43,8 @@ export function createOverlayIndex(
   const author = { id: account.userId, name: account.userName }
   let overlaysByVersion = new Map<string, readonly Overlay[]>()
   let entriesByKey = new Map<string, Entry>()
+  // Loading a list asks for every row's overlays, and this spares building a key for each.
+  let targetIds = new Set<string>()
 
   function getOperationOverlays(operation: Operation): readonly Overlay[] {
     const { definition, payload, editedAt, status } = operation
@@ -69,13 +71,17 @@ export function createOverlayIndex(
 
   return {
     getOperationOverlays,
-    getOverlays: (target) => entriesByKey.get(getTargetKey(target))?.overlays ?? NO_OVERLAYS,
+    getOverlays(target) {
+      if (!targetIds.has(target.id)) return NO_OVERLAYS
+      return entriesByKey.get(getTargetKey(target))?.overlays ?? NO_OVERLAYS
+    },
     update(operations) {
       overlaysByVersion = new Map(
         operations.map((operation) => [getVersionKey(operation), getOperationOverlays(operation)]),
       )
       const previousEntries = entriesByKey
       entriesByKey = groupByTarget([...overlaysByVersion.values()].flat())
+      targetIds = new Set([...entriesByKey.values()].map(({ target }) => target.id))
 
       const changedTargets: Target[] = []
       for (const [key, entry] of entriesByKey) {
