@@ -94,6 +94,27 @@ test("splits a long backlog into pages and counts what remains", async () => {
   expect(secondPage.invalidations).toHaveLength(5)
 })
 
+async function createLeadBehindFirstPage() {
+  const company = await createTestCompany()
+  await runInCompany(company.server.dependencies.database, company.companyId, async (context) => {
+    for (let index = 0; index < 2001; index += 1) context.markChanged("qaRecord", randomUUID())
+  })
+  await createLead(company.field, { name: "Tom" })
+  return company
+}
+
+test("adds the most recent leads to the first of several pages", async () => {
+  const { field } = await createLeadBehindFirstPage()
+
+  expect(listLeadNames(await readChanges(field))).toEqual(["Tom"])
+})
+
+test("adds no recent lead to a reviewer's first page", async () => {
+  const { reviewer } = await createLeadBehindFirstPage()
+
+  expect(await readChanges(reviewer)).toMatchObject({ hasMore: true, summaries: { lead: [] } })
+})
+
 test("gives a reviewer no lead or property, not even an id", async () => {
   const { field, reviewer } = await createTestCompany()
   await createLead(field)

@@ -1,15 +1,17 @@
-import { and, gt, lte, type SQL } from "drizzle-orm"
+import { and, desc, gt, lte, type SQL } from "drizzle-orm"
 
 import { matchesAny } from "../db/columns"
 import type { MemberContext } from "../db/company-context"
 import { getOnlyRow } from "../db/database"
 import { ApiError } from "../errors/api-error"
+import { leads } from "../leads/tables"
 import type { Change, EntityType } from "./record-changes"
 import type { ChangePage } from "./schemas"
 import { readSummaries } from "./summaries"
 import { ENTITY_TYPES, recordAliases, syncChanges, syncCounters } from "./tables"
 
 const PAGE_SIZE = 2000
+const RECENT_LEAD_COUNT = 50
 const REVIEWER_ENTITY_TYPES: readonly EntityType[] = ["qaRecord", "company"]
 const CURSOR_PATTERN = /^([\w-]+):(\d+)$/
 
@@ -41,6 +43,15 @@ async function createTombstones(
   }))
 }
 
+async function listRecentLeads({ transaction }: MemberContext): Promise<Change[]> {
+  const rows = await transaction
+    .select({ id: leads.id })
+    .from(leads)
+    .orderBy(desc(leads.lastActivityAt))
+    .limit(RECENT_LEAD_COUNT)
+  return rows.map(({ id }) => ({ entityType: "lead", id }))
+}
+
 export async function readChangePage(
   context: MemberContext,
   cursor: string | undefined,
@@ -69,7 +80,10 @@ export async function readChangePage(
   const remainingCount =
     lastVersion < counter.version ? await transaction.$count(syncChanges, isAfter(lastVersion)) : 0
 
-  const summaries = await readSummaries(context, changes)
+  // The feed starts with the oldest change, but a device first shows the top of the leads list.
+  const includesRecentLeads = !cursor && remainingCount > 0 && entityTypes.includes("lead")
+  const recentLeads = includesRecentLeads ? await listRecentLeads(context) : []
+  const summaries = await readSummaries(context, [...changes, ...recentLeads])
   const foundKeys = new Set(
     Object.entries(summaries).flatMap(([entityType, list]) =>
       list.map(({ id }) => `${entityType}:${id}`),
