@@ -29,7 +29,7 @@ export function RecordList<Item extends { id: string }>({
   records,
   renderRow,
   emptyState,
-  skeleton = <SkeletonRows hasAvatar />,
+  skeleton,
   header,
   footer,
   filterKey,
@@ -45,7 +45,7 @@ export function RecordList<Item extends { id: string }>({
   function renderEmptyList(): ReactElement | null {
     if (error)
       return <ErrorState message={getErrorMessage(error)} onRetry={() => void engine.syncNow()} />
-    return isLoading ? skeleton : emptyState
+    return isLoading ? (skeleton ?? <SkeletonRows hasAvatar />) : emptyState
   }
 
   return (

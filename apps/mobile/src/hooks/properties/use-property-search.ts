@@ -1,7 +1,6 @@
-import { useMemo } from "react"
-
 import type { Schemas } from "../../api/types"
-import { createSearchTextCache, filterByQuery } from "../records/search-text"
+import { createSearchTextCache } from "../records/search-text"
+import { useSearch } from "../records/use-search"
 import { useSummaries } from "../sync/use-records"
 
 type PropertySummary = Schemas["PropertySummary"]
@@ -11,10 +10,5 @@ export const getPropertySearchText = createSearchTextCache<PropertySummary>((pro
 ])
 
 export function usePropertySearch(query: string): readonly PropertySummary[] {
-  const properties = useSummaries("property")
-  const searchTexts = useMemo(() => properties.map(getPropertySearchText), [properties])
-  return useMemo(
-    () => filterByQuery(properties, searchTexts, query),
-    [properties, searchTexts, query],
-  )
+  return useSearch(useSummaries("property"), getPropertySearchText, query)
 }

@@ -82,13 +82,15 @@ function usePersistedQuery(query: PersistedQuery, isEnabled: boolean): QueryResu
 
   const data = (fetched.data === undefined ? stored.data : fetched.data) ?? undefined
   const error = data === undefined && !stored.isFetching ? fetched.error : null
+  // `fetched` is a new object in every render, and its `refetch` is not.
+  const { refetch } = fetched
   return {
     data,
     error,
     isLoading: data === undefined && error === null,
     isPartial: false,
     async refetch() {
-      if (isEnabled) await fetched.refetch()
+      if (isEnabled) await refetch()
     },
   }
 }

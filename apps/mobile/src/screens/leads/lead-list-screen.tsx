@@ -1,5 +1,5 @@
 import { isFollowUpDue } from "@wythe/domain/follow-ups"
-import { type ReactElement, useState } from "react"
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react"
 
 import { AddLeadSheet } from "../../components/leads/add-lead-sheet"
 import { EmptyLeadList } from "../../components/leads/empty-lead-list"
@@ -38,8 +38,14 @@ export function LeadListScreen(): ReactElement {
   const [query, setQuery] = useState("")
   const [filters, setFilters] = useState(DEFAULT_LEAD_FILTERS)
   const [openSheet, setOpenSheet] = useState<"add" | "filter" | null>(null)
-  const isSearching = query.trim() !== ""
-  const leads = filterLeads(useLeadSearch(query), filters, { today, userId, isSearching })
+  const searchedQuery = useDeferredValue(query)
+  const isSearching = searchedQuery.trim() !== ""
+  const matches = useLeadSearch(searchedQuery)
+  // The compiler leaves this call unmemoized, and a new array makes the list lay out again.
+  const leads = useMemo(
+    () => filterLeads(matches, filters, { today, userId, isSearching }),
+    [matches, filters, today, userId, isSearching],
+  )
   const viewOptions = LEAD_VIEW_OPTIONS.map((option) =>
     option.value === "due" && dueCount > 0 ? { ...option, label: `Due ${dueCount}` } : option,
   )
@@ -78,7 +84,7 @@ export function LeadListScreen(): ReactElement {
       />
       <RecordList
         records={leads}
-        filterKey={JSON.stringify([query, filters])}
+        filterKey={JSON.stringify([searchedQuery, filters])}
         renderRow={(lead) => (
           <LeadRow
             lead={lead}
