@@ -7,7 +7,7 @@ const BUCKET_KEY_LENGTH = 2
 /** Limits how long one write occupies the JavaScript thread. */
 const BUCKETS_PER_WRITE = 16
 
-type Bucket = { collection: string; key: string; rows: Summary[] }
+type Bucket = { collection: string; key: string; rowsById: Map<string, Summary> }
 
 /**
  * The server's lists in the cache store. Rows are stored in buckets, because the store's cost is
@@ -35,7 +35,7 @@ export function createStoredLists({ namespace, services, signal }: AccountContex
     const bucket = bucketsByPath.get(path) ?? {
       collection: getCollection(entityType),
       key,
-      rows: [],
+      rowsById: new Map<string, Summary>(),
     }
     bucketsByPath.set(path, bucket)
     return bucket
@@ -43,9 +43,8 @@ export function createStoredLists({ namespace, services, signal }: AccountContex
 
   function setRow(entityType: string, id: string, row: Summary | undefined): void {
     const bucket = getBucket(entityType, id)
-    const index = bucket.rows.findIndex((storedRow) => storedRow.id === id)
-    if (index >= 0) bucket.rows.splice(index, 1)
-    if (row) bucket.rows.push(row)
+    if (row) bucket.rowsById.set(id, row)
+    else bucket.rowsById.delete(id)
     changedBuckets.add(bucket)
   }
 
@@ -54,7 +53,9 @@ export function createStoredLists({ namespace, services, signal }: AccountContex
       const values = await cacheStore.readAll(namespace, getCollection(entityType))
       return values.flatMap((value) => {
         const rows: Summary[] = JSON.parse(value)
-        if (rows[0]) getBucket(entityType, rows[0].id).rows = rows
+        if (!rows[0]) return []
+        const { rowsById } = getBucket(entityType, rows[0].id)
+        for (const row of rows) rowsById.set(row.id, row)
         return rows
       })
     },
@@ -69,10 +70,10 @@ export function createStoredLists({ namespace, services, signal }: AccountContex
         const buckets = [...changedBuckets].slice(0, BUCKETS_PER_WRITE)
         await cacheStore.write(
           namespace,
-          buckets.map(({ collection, key, rows }) => ({
+          buckets.map(({ collection, key, rowsById }) => ({
             collection,
             key,
-            value: JSON.stringify(rows),
+            value: JSON.stringify([...rowsById.values()]),
           })),
         )
         for (const bucket of buckets) changedBuckets.delete(bucket)
