@@ -1,6 +1,7 @@
 import { type ReactElement, useDeferredValue, useState } from "react"
 import { View } from "react-native"
 
+import type { Schemas } from "../../api/types"
 import { PropertyMap } from "../../components/map/property-map"
 import { PropertyRow } from "../../components/properties/property-row"
 import { NoMatches } from "../../components/records/no-matches"
@@ -39,6 +40,17 @@ export function PropertyListScreen(): ReactElement {
 
   function addProperty(): void {
     navigation.navigate("AddProperty")
+  }
+
+  // Inside the conditional below, it would change with the list and render every row again.
+  function renderRow(property: Schemas["PropertySummary"]): ReactElement {
+    return (
+      <PropertyRow
+        property={property}
+        isSelected={property.id === openProperty?.id}
+        onPress={() => navigation.navigate("PropertyDetail", { propertyId: property.id })}
+      />
+    )
   }
 
   return (
@@ -82,13 +94,7 @@ export function PropertyListScreen(): ReactElement {
         <RecordList
           records={properties}
           filterKey={searchedQuery}
-          renderRow={(property) => (
-            <PropertyRow
-              property={property}
-              isSelected={property.id === openProperty?.id}
-              onPress={() => navigation.navigate("PropertyDetail", { propertyId: property.id })}
-            />
-          )}
+          renderRow={renderRow}
           emptyState={
             searchedQuery ? (
               <NoMatches
