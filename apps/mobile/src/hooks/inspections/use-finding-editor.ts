@@ -1,5 +1,5 @@
 import { type FindingFields, findingFieldsSchema } from "@wythe/domain/inspections"
-import { useState } from "react"
+import { useCallback, useLayoutEffect, useRef, useState } from "react"
 
 import { getErrorMessage } from "../../api/errors"
 
@@ -28,19 +28,26 @@ export function useFindingEditor<Fields extends FindingFields>(
   const [saveError, setSaveError] = useState<string | null>(null)
   const fields = { ...finding, ...edits }
 
-  function editFields(changes: Partial<Fields>): void {
-    const nextEdits = { ...edits, ...changes }
+  // Read through a ref, so that `editFields` is stable and an edit renders only its own field.
+  const latest = useRef({ finding, edits, saveFindings })
+  useLayoutEffect(() => {
+    latest.current = { finding, edits, saveFindings }
+  })
+
+  const editFields = useCallback((changes: Partial<Fields>): void => {
+    const { finding: savedFinding, edits: previousEdits, saveFindings: save } = latest.current
+    const nextEdits = { ...previousEdits, ...changes }
     setEdits(nextEdits)
 
-    const errors = getFieldErrors({ ...finding, ...nextEdits })
+    const errors = getFieldErrors({ ...savedFinding, ...nextEdits })
     const validEdits = Object.fromEntries(
       Object.entries(nextEdits).filter(([name]) => !errors[name]),
     )
-    saveFindings([{ ...finding, ...validEdits }]).then(
+    save([{ ...savedFinding, ...validEdits }]).then(
       () => setSaveError(null),
       (error: unknown) => setSaveError(getErrorMessage(error)),
     )
-  }
+  }, [])
 
   return { fields, fieldErrors: getFieldErrors(fields), saveError, editFields }
 }

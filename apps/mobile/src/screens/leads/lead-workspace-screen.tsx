@@ -1,5 +1,5 @@
 import { getLeadTitle } from "@wythe/domain/leads"
-import type { ReactElement } from "react"
+import { type ReactElement, useDeferredValue } from "react"
 import { View } from "react-native"
 import { useKeyboardState } from "react-native-keyboard-controller"
 
@@ -20,6 +20,8 @@ export function LeadWorkspaceScreen({
 }: ScreenProps<"LeadWorkspace">): ReactElement {
   const callLead = useCallLead()
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible)
+  // The header renders first, so that the screen starts to open without waiting for its tab.
+  const isTabRendered = useDeferredValue(true, false)
   // After a merge, lead.id differs from the route's leadId; everything below uses lead.id.
   const { data: lead, ...status } = useDetail("lead", route.params.leadId)
   if (!lead) return <MissingRecordScreen title="Lead" />
@@ -58,7 +60,9 @@ export function LeadWorkspaceScreen({
         value={activeTab.value}
         onChange={(tab) => navigation.setParams({ tab })}
       />
-      <activeTab.component key={route.params.leadId} lead={lead} status={status} />
+      {isTabRendered && (
+        <activeTab.component key={route.params.leadId} lead={lead} status={status} />
+      )}
     </Screen>
   )
 }
