@@ -11,7 +11,7 @@ async function startOnOrchardLane(page: Page, houseNumber: string) {
   await page.getByLabel("Street", { exact: true }).fill("Orchard Lane")
   await page.getByLabel("Town, state and ZIP").fill("Media, PA 19063")
   await page.getByRole("button", { name: "Start canvassing" }).tap()
-  await page.getByLabel("House number").fill(houseNumber)
+  await page.getByRole("textbox", { name: "House number" }).fill(houseNumber)
 }
 
 test("logs 20 doors offline at one tap each, and the server gets each exactly once", async ({
@@ -25,7 +25,9 @@ test("logs 20 doors offline at one tap each, and the server gets each exactly on
   await startOnOrchardLane(page, "400")
 
   for (let index = 0; index < DOOR_COUNT; index += 1) {
-    await expect(page.getByLabel("House number")).toHaveValue(String(400 + 2 * index))
+    await expect(page.getByRole("textbox", { name: "House number" })).toHaveValue(
+      String(400 + 2 * index),
+    )
     await page
       .getByRole("button", { name: OUTCOME_LABELS[index % OUTCOME_LABELS.length], exact: true })
       .tap()
