@@ -129,11 +129,11 @@ export function createFeedCache(
       if (signal.aborted) return
 
       storedLists.applyChanges(page)
-      if (changedRecords.length > 0) records.applyChanges(page)
       // A full page touches nearly every bucket, so a backlog is stored once, after its last page.
       if (!page.hasMore) await storeLists(position)
       if (signal.aborted) return
 
+      if (changedRecords.length > 0) records.applyChanges(page)
       firstSyncCount += changedRecords.length
       const firstSyncRatio =
         lastSyncedAt === null
