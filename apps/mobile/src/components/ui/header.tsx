@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react"
-import { View } from "react-native"
+import { useWindowDimensions, View } from "react-native"
 
 import { IconButton } from "./icon-button"
 import { Text } from "./text"
@@ -15,6 +15,7 @@ export type HeaderProps = {
 }
 
 const BUTTON_WIDTH = 48
+const MIN_CENTERED_WINDOW_WIDTH = 360
 const MAX_HEADER_FONT_SCALE = 1.4
 
 export function Header({
@@ -25,8 +26,10 @@ export function Header({
   actions,
 }: HeaderProps): ReactElement {
   const [actionsWidth, setActionsWidth] = useState(0)
-  // Equal sides keep the title centered.
-  const sideStyle = { minWidth: Math.max(actionsWidth, BUTTON_WIDTH) }
+  const { width, fontScale } = useWindowDimensions()
+  // Equal sides keep the title centered. A small phone or large text needs that width for the title.
+  const isCentered = width / fontScale >= MIN_CENTERED_WINDOW_WIDTH
+  const sideStyle = { minWidth: Math.max(isCentered ? actionsWidth : 0, BUTTON_WIDTH) }
   return (
     <View className="min-h-14 flex-row items-center px-1.5">
       <View style={sideStyle}>
@@ -51,7 +54,7 @@ export function Header({
         {subtitle ? (
           <Text
             variant="caption"
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             className="text-center"
           >
