@@ -5,6 +5,10 @@ import { ListRow, type ListRowProps } from "../ui"
 
 type ScreenRowProps = Omit<ListRowProps, "onPress"> & {
   screen:
+    | "Tools"
+    | "Library"
+    | "Texting"
+    | "Crm"
     | "Subscription"
     | "Team"
     | "CompanySettings"

@@ -2,7 +2,7 @@ import type { ReactElement } from "react"
 
 import { useOpenSyncSheet } from "../sync/sync-sheet-context"
 import { useSyncSummary } from "../sync/use-sync-summary"
-import { Icon, ListRow, ListSection } from "../ui"
+import { ListRow, ListSection } from "../ui"
 import { TONE_STYLES } from "../ui/theme"
 
 export function SyncSection(): ReactElement {
@@ -13,7 +13,8 @@ export function SyncSection(): ReactElement {
       <ListRow
         title={title}
         subtitle={detail}
-        leading={<Icon name={icon} size={22} color={TONE_STYLES[tone].color} />}
+        icon={icon}
+        iconColor={TONE_STYLES[tone].color}
         hasChevron
         onPress={openSyncSheet}
       />

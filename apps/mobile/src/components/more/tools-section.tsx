@@ -1,26 +1,23 @@
 import type { ReactElement } from "react"
 
 import { ARTICLES } from "../../library/catalog"
-import { useAppNavigation } from "../../navigation/hooks"
-import { formatCount, ListRow, ListSection } from "../ui"
+import { formatCount, ListSection } from "../ui"
+import { ScreenRow } from "./screen-row"
 
 export function ToolsSection(): ReactElement {
-  const navigation = useAppNavigation()
   return (
     <ListSection title="On the job">
-      <ListRow
+      <ScreenRow
+        screen="Tools"
         icon="tool"
         title="Tools"
         subtitle="Brick, block, mortar, grout and layout"
-        hasChevron
-        onPress={() => navigation.navigate("Tools")}
       />
-      <ListRow
+      <ScreenRow
+        screen="Library"
         icon="book-open"
         title="Reference library"
         subtitle={`${formatCount(ARTICLES.length, "article")}, readable offline`}
-        hasChevron
-        onPress={() => navigation.navigate("Library")}
       />
     </ListSection>
   )

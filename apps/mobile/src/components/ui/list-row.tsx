@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native"
 import { cn } from "./class-names"
 import { Icon, type IconName } from "./icon"
 import { Text } from "./text"
+import type { TextColor } from "./theme"
 
 export type ListRowProps = {
   title: string
@@ -12,6 +13,7 @@ export type ListRowProps = {
   /** Short text at the end of the title line, such as an age or a value. */
   meta?: string
   icon?: IconName
+  iconColor?: TextColor
   leading?: ReactNode
   /** Not pressable: the whole row is one touch target. */
   trailing?: ReactNode
@@ -35,6 +37,7 @@ export function ListRow({
   subtitleLineCount = 2,
   meta,
   icon,
+  iconColor,
   leading,
   trailing,
   children,
@@ -58,7 +61,7 @@ export function ListRow({
   )
   const content = (
     <>
-      {icon ? <Icon name={icon} size={22} color={color} /> : leading}
+      {icon ? <Icon name={icon} size={22} color={iconColor ?? color} /> : leading}
       <View className="flex-1 gap-0.5">
         <View className="flex-row items-start gap-3">
           <Text
