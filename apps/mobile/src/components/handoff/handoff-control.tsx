@@ -19,6 +19,7 @@ export const HANDOFF_BUTTON_PROPS = {
   icon: "send",
   variant: "outline",
   size: "compact",
+  className: "max-w-full grow px-2",
 } satisfies Partial<ButtonProps>
 
 type HandoffControlProps = {
@@ -56,6 +57,7 @@ export function HandoffControl({
     return (
       <Banner
         tone="success"
+        className="w-full"
         title={joinDetails("Sent to CRM", latest && formatDay(latest.queuedAt))}
         actionLabel="Send again"
         onPress={latest && !disabledReason ? onPress : undefined}
@@ -65,6 +67,7 @@ export function HandoffControl({
     return (
       <Banner
         tone="destructive"
+        className="w-full"
         title="Handoff failed"
         message={joinDetails(latest?.failureReason, disabledReason)}
         actionLabel="Retry"

@@ -59,13 +59,13 @@ export function ReportView({ report }: { report: ReportDocument }): ReactElement
   )
 }
 
-/** The bottom bar: what a user can do with the report. */
+/** The bottom bar: its buttons share one line where they fit. */
 function ReportActions({ report }: { report: ReportDocument }): ReactElement {
   return (
-    <>
+    <View className="flex-row flex-wrap gap-2">
       <ReportHandoffButton reportId={report.id} />
       <SharePdfButton reportId={report.id} />
-    </>
+    </View>
   )
 }
 

@@ -21,12 +21,14 @@ export function SharePdfButton({ reportId }: { reportId: string | null }): React
       {error && isOnline && (
         <Banner
           tone="destructive"
+          className="w-full"
           title="The PDF didn’t download"
           message={getErrorMessage(error)}
         />
       )}
       <Button
         {...BUTTON_CONTENT}
+        className="max-w-full grow px-2"
         isBusy={isPending}
         disabledReason={isOnline ? syncReason : "Needs connection"}
         onPress={() => reportId !== null && sharePdf(reportId)}
