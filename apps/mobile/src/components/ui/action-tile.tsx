@@ -38,8 +38,9 @@ export function ActionTile({
       disabled={isBusy || Boolean(disabledReason)}
       onPress={() => onPress()}
       className={cn(
-        "flex-1 items-center justify-center gap-1.5 rounded-lg px-0.5 py-3",
-        isLarge ? "min-h-26" : "min-h-21",
+        "flex-1 items-center gap-1.5 rounded-lg px-0.5 py-3",
+        // Top alignment keeps the icons of a row level when one label wraps.
+        isLarge ? "min-h-26 justify-center" : "min-h-21 pt-4.5",
         isPrimary && !disabledReason ? "bg-primary" : "bg-muted",
       )}
     >

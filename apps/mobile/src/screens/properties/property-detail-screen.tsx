@@ -9,7 +9,7 @@ import { PropertyBadges } from "../../components/properties/property-badges"
 import { PropertyHistory } from "../../components/properties/property-history"
 import { PropertyPhotos } from "../../components/properties/property-photos"
 import { MissingRecordScreen } from "../../components/records/missing-record-screen"
-import { IconButton, PullToRefresh, ScrollScreen } from "../../components/ui"
+import { IconButton, ListSection, PullToRefresh, ScrollScreen } from "../../components/ui"
 import { formatDestination, useOpenDirections } from "../../hooks/properties/use-open-directions"
 import { useDetail } from "../../hooks/sync/use-records"
 import { useSyncEngine } from "../../hooks/sync/use-sync-engine"
@@ -53,10 +53,12 @@ export function PropertyDetailScreen({
           ))}
         </View>
       </View>
-      <PropertyPositionRow property={property} />
       <LinkedLeads propertyId={property.id} />
       <PropertyHistory property={property} status={status} />
       <PropertyPhotos property={property} />
+      <ListSection title="On the map">
+        <PropertyPositionRow property={property} />
+      </ListSection>
     </ScrollScreen>
   )
 }
