@@ -80,6 +80,14 @@ test("the browser's back button returns from a lead to the list", async ({
   await expect(page).toHaveTitle("Leads · Wythe")
 })
 
+test("the page title names the open lead", async ({ page, api, openApp }) => {
+  const lead = await createLead(api)
+
+  await openApp(`/leads/${lead.id}`)
+
+  await expect(page).toHaveTitle("Rachel Whitcomb · Wythe")
+})
+
 test("a reload keeps the open tab and the note's draft", async ({ page, api, openApp }) => {
   const lead = await createLead(api)
   const noteField = page.getByRole("textbox", { name: "Add a note" })

@@ -1,7 +1,8 @@
 import { type Route, useNavigationState } from "@react-navigation/native"
-import { type ReactElement, type ReactNode, use } from "react"
+import { type ReactElement, type ReactNode, use, useCallback } from "react"
+import { Platform } from "react-native"
 
-import { ScreenBackContext, ScreenBannerContext } from "../components/ui"
+import { PageTitleContext, ScreenBackContext, ScreenBannerContext } from "../components/ui"
 import { useAppNavigation } from "./hooks"
 import { ScreenBoundary } from "./screen-boundary"
 import { IsListVisibleContext } from "./split-view"
@@ -9,7 +10,7 @@ import type { ScreenDefinition } from "./types"
 
 type StackSceneProps = { screen: ScreenDefinition; route: Route<string>; children: ReactNode }
 
-/** Gives a screen its back action and its error boundary. */
+/** Gives a screen its back action, its page title and its error boundary. */
 export function StackScene({ screen, route, children }: StackSceneProps): ReactElement {
   const navigation = useAppNavigation()
   const banner = use(ScreenBannerContext)
@@ -18,6 +19,11 @@ export function StackScene({ screen, route, children }: StackSceneProps): ReactE
     state.routes.findIndex(({ key }) => key === route.key),
   )
   const homeName = useNavigationState((state) => state.routeNames[0] ?? route.name)
+  const setPageTitle = useCallback(
+    (title: string) => navigation.setOptions({ title }),
+    [navigation],
+  )
+  const hasRecordTitle = Platform.OS === "web" && screen.path.includes(":")
 
   function goBack(): void {
     // A link can open a screen with nothing under it.
@@ -29,7 +35,9 @@ export function StackScene({ screen, route, children }: StackSceneProps): ReactE
   return (
     <ScreenBackContext value={route.name === homeName ? null : back}>
       <ScreenBannerContext value={isListVisible ? null : banner}>
-        <ScreenBoundary key={getRecordKey(screen, route)}>{children}</ScreenBoundary>
+        <PageTitleContext value={hasRecordTitle ? setPageTitle : null}>
+          <ScreenBoundary key={getRecordKey(screen, route)}>{children}</ScreenBoundary>
+        </PageTitleContext>
       </ScreenBannerContext>
     </ScreenBackContext>
   )

@@ -79,6 +79,7 @@ export function InspectionForm({ inspection }: { inspection: Inspection }): Reac
   return (
     <Screen
       title="Inspection"
+      pageTitle={joinDetails(streetAddress, "Inspection")}
       subtitle={joinDetails(streetAddress, "Draft")}
       actions={
         <IconButton

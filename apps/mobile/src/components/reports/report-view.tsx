@@ -1,4 +1,5 @@
 import { FlashList } from "@shopify/flash-list"
+import { splitAddress } from "@wythe/domain/addresses"
 import {
   type ReportFinding,
   type ReportSection,
@@ -9,7 +10,7 @@ import type { ReactElement } from "react"
 import { View } from "react-native"
 
 import { ReportHandoffButton } from "../handoff/handoff-buttons"
-import { formatDateTime, Screen, Text } from "../ui"
+import { formatDateTime, joinDetails, Screen, Text } from "../ui"
 import { MaterialsEstimate } from "./materials-estimate"
 import type { ReportDocument } from "./report-document"
 import { ReportFindingRow } from "./report-finding-row"
@@ -38,6 +39,7 @@ export function ReportView({ report }: { report: ReportDocument }): ReactElement
   return (
     <Screen
       title={SCREEN_TITLES[report.sourceType]}
+      pageTitle={joinDetails(splitAddress(report.address).street, SCREEN_TITLES[report.sourceType])}
       subtitle={formatDateTime(report.generatedAt)}
       footer={<ReportActions report={report} />}
     >

@@ -67,6 +67,7 @@ export function ScanBuilder({ scan }: { scan: Scan }): ReactElement {
   return (
     <Screen
       title="Photo scan"
+      pageTitle={joinDetails(streetAddress, "Photo scan")}
       subtitle={joinDetails(streetAddress, hasFailed ? "Failed" : "Draft")}
       actions={<DeleteScanButton scanId={scan.id} />}
       footer={hasSections && footer}

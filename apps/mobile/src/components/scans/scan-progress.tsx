@@ -38,6 +38,7 @@ export function ScanProgress({ scan }: { scan: Scan }): ReactElement {
   return (
     <ScrollScreen
       title="Photo scan"
+      pageTitle={joinDetails(streetAddress, "Photo scan")}
       subtitle={joinDetails(streetAddress, "Processing")}
       footer={
         queuedSubmit && (

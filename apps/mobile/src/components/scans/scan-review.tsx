@@ -74,6 +74,7 @@ export function ScanReview({ scan }: { scan: Scan }): ReactElement {
   return (
     <Screen
       title="Photo scan"
+      pageTitle={joinDetails(streetAddress, "Photo scan")}
       subtitle={joinDetails(
         streetAddress,
         unreviewedCount > 0

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, use, useState } from "react"
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react"
 import { type ScrollViewProps, View, type ViewProps } from "react-native"
 import {
   KeyboardAvoidingView,
@@ -22,12 +22,17 @@ type ScreenBack = {
 /** The navigator provides it wherever there is a screen to return to. */
 export const ScreenBackContext = createContext<ScreenBack | null>(null)
 
+/** The navigator provides it on a record's screen, to name the browser's page after the record. */
+export const PageTitleContext = createContext<((pageTitle: string) => void) | null>(null)
+
 const READABLE_WIDTH_CLASS = "w-full max-w-3xl self-center"
 const FOCUSED_FIELD_MARGIN = 40
 const MIN_TOP_PADDING = 8
 const FILL_STYLE = { flex: 1 }
 
 export type ScreenProps = Partial<HeaderProps> & {
+  /** The browser's page title, where `title` does not name the record. */
+  pageTitle?: string
   /** The bottom action bar's content. It stays above the keyboard and the home bar. */
   footer?: ReactNode
   children?: ReactNode
@@ -94,10 +99,21 @@ export function FormScreen({ contentClassName, ...props }: ScrollScreenProps): R
   return <ScrollScreen contentClassName={cn("gap-4 px-4 pt-2", contentClassName)} {...props} />
 }
 
-function ScreenFrame({ title, onBack, children, ...headerProps }: ScreenProps): ReactElement {
+function ScreenFrame({
+  title,
+  pageTitle = title,
+  onBack,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets()
   const banner = use(ScreenBannerContext)
   const back = use(ScreenBackContext)
+  const setPageTitle = use(PageTitleContext)
+  useEffect(() => {
+    if (pageTitle) setPageTitle?.(pageTitle)
+  }, [pageTitle, setPageTitle])
+
   const isArrowRedundant = back?.isDestinationVisible && headerProps.leading !== "close"
   const goBack = isArrowRedundant ? undefined : back?.goBack
   return (
