@@ -10,11 +10,11 @@ test("street mode", async ({ page, openApp }) => {
   await captureScreen(page, "canvass-no-number")
 
   await goOffline(page)
-  await page.getByLabel("House number").fill("416")
+  await page.getByRole("textbox", { name: "House number" }).fill("416")
   for (const label of ["No answer", "Interested", "Not interested"]) {
-    const houseNumber = await page.getByLabel("House number").inputValue()
+    const houseNumber = await page.getByRole("textbox", { name: "House number" }).inputValue()
     await page.getByRole("button", { name: label, exact: true }).tap()
-    await expect(page.getByLabel("House number")).not.toHaveValue(houseNumber)
+    await expect(page.getByRole("textbox", { name: "House number" })).not.toHaveValue(houseNumber)
   }
   await captureScreen(page, "canvass-offline", { allSizes: true })
   await page.getByRole("button", { name: "Create lead" }).tap()
