@@ -1,7 +1,7 @@
 import type { ReactElement } from "react"
 import { View } from "react-native"
 
-import { getErrorMessage } from "../../api/errors"
+import { getErrorMessage, isRefusal } from "../../api/errors"
 import { useIsOnline } from "../../hooks/sync/use-sync-engine"
 import { EmptyState, ErrorState, Screen, Skeleton, SkeletonGroup } from "../ui"
 
@@ -26,6 +26,14 @@ export function DetailFallback({
           icon="wifi-off"
           title="Needs connection"
           message={`This ${noun} isn’t saved on this device yet.`}
+        />
+      )
+    if (isRefusal(error) && error.status === 404)
+      return (
+        <EmptyState
+          icon="search"
+          title={`${title} not found`}
+          message="It may have been deleted on another device, or it belongs to another company."
         />
       )
     return <ErrorState message={getErrorMessage(error)} onRetry={() => void refetch()} />

@@ -55,7 +55,7 @@ export function ListRow({
   const secondLine = disabledReason ?? subtitle
   const rowClassName = cn(
     "min-h-14 flex-row items-center gap-3 px-4 py-3",
-    hasDivider && "border-b border-border",
+    hasDivider && "border-border border-b",
     isSelected && "bg-muted",
     className,
   )

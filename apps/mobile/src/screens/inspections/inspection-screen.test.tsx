@@ -143,3 +143,13 @@ test("lists a draft started offline in its property's history", async () => {
   const entry = await screen.findByRole("button", { name: "Inspection draft" })
   expect(await within(entry).findByText("1 high")).toBeOnTheScreen()
 })
+
+test("closes the form of a draft that another device deleted", async () => {
+  const { server, inspection } = await renderInspection({ findings: [buildFinding()] })
+  server.handle("GET /api/inspections/:id", () => createProblem(404, "not_found", "Not found."))
+
+  server.publish({ invalidations: [{ entityType: "inspection", id: inspection.id }] })
+
+  expect(await screen.findByText("Inspection not found")).toBeOnTheScreen()
+  expect(screen.queryByText("Broken crown")).toBeNull()
+})
