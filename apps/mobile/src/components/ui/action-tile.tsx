@@ -6,6 +6,7 @@ import { Icon, type IconName } from "./icon"
 import { PressableScale } from "./pressable-scale"
 import { Spinner } from "./spinner"
 import { Text } from "./text"
+import { MAX_CONTROL_FONT_SCALE } from "./theme"
 
 type ActionTileProps = {
   label: string
@@ -49,11 +50,20 @@ export function ActionTile({
       ) : (
         <Icon name={icon} size={isLarge ? 28 : 22} color={color} />
       )}
-      <Text variant={isLarge ? "rowTitle" : "label"} color={color} className="text-center">
+      <Text
+        variant={isLarge ? "rowTitle" : "label"}
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="text-center"
+      >
         {label}
       </Text>
       {disabledReason ? (
-        <Text variant="caption" className="-mt-1.5 text-center">
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="-mt-1.5 text-center"
+        >
           {disabledReason}
         </Text>
       ) : null}

@@ -8,7 +8,7 @@ import { Icon, type IconName } from "./icon"
 import { PressableScale } from "./pressable-scale"
 import { Spinner } from "./spinner"
 import { Text } from "./text"
-import type { TextColor } from "./theme"
+import { MAX_CONTROL_FONT_SCALE, type TextColor } from "./theme"
 
 const buttonVariants = cva("items-center justify-center rounded-lg px-4 py-1.5", {
   variants: {
@@ -80,13 +80,18 @@ export function Button({
         <Text
           variant={isLink ? "label" : "strong"}
           color={color}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           className={cn("shrink text-center", isLink && "underline")}
         >
           {label}
         </Text>
       </View>
       {disabledReason ? (
-        <Text variant="caption" className="text-center">
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="text-center"
+        >
           {disabledReason}
         </Text>
       ) : null}

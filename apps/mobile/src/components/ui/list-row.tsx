@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react"
-import { Pressable, View } from "react-native"
+import { PixelRatio, Pressable, View } from "react-native"
 
 import { cn } from "./class-names"
 import { Icon, type IconName } from "./icon"
@@ -53,6 +53,8 @@ export function ListRow({
   const enabledColor = isDestructive ? "destructive" : "foreground"
   const color = disabledReason ? "muted-foreground" : enabledColor
   const secondLine = disabledReason ?? subtitle
+  // Large text gets more lines, so that a row shows the same words.
+  const lineMultiplier = Math.round(Math.max(PixelRatio.getFontScale(), 1))
   const rowClassName = cn(
     "min-h-14 flex-row items-center gap-3 px-4 py-3",
     hasDivider && "border-border border-b",
@@ -67,7 +69,7 @@ export function ListRow({
           <Text
             variant={icon ? "strong" : "rowTitle"}
             color={color}
-            numberOfLines={2}
+            numberOfLines={2 * lineMultiplier}
             className="flex-1"
           >
             {title}
@@ -79,7 +81,7 @@ export function ListRow({
           ) : null}
         </View>
         {secondLine ? (
-          <Text variant="secondary" numberOfLines={subtitleLineCount}>
+          <Text variant="secondary" numberOfLines={subtitleLineCount * lineMultiplier}>
             {secondLine}
           </Text>
         ) : null}

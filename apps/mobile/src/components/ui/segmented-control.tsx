@@ -7,7 +7,7 @@ import { Icon, type IconName } from "./icon"
 import type { SelectionProps } from "./options"
 import { PressableScale } from "./pressable-scale"
 import { Text } from "./text"
-import { type Tone, TONE_STYLES } from "./theme"
+import { MAX_CONTROL_FONT_SCALE, type Tone, TONE_STYLES } from "./theme"
 
 const VARIANT_CLASSES = {
   track: { group: "rounded-full bg-muted", segment: "p-1", fill: "min-h-10 rounded-full" },
@@ -67,7 +67,7 @@ export function SegmentedControl<Value extends string>({
               <Text
                 variant={variant === "track" ? "label" : "strong"}
                 color={color}
-                maxFontSizeMultiplier={1.5}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 className={cn("shrink text-center", !isSelected && "font-medium")}
               >
                 {option.label}

@@ -50,3 +50,6 @@ export const SPRING_CONFIG = { damping: 20, stiffness: 200, mass: 0.6, overshoot
 export function useThemeColor(token: ColorToken): string {
   return String(useCSSVariable(`--color-${token}`))
 }
+
+/** Above this scale, the label of a control that shares its row breaks inside a word. */
+export const MAX_CONTROL_FONT_SCALE = 1.5
