@@ -96,6 +96,8 @@ export function ListRow({
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      // A label replaces the row's text for screen readers, which would drop the second line.
+      accessibilityHint={accessibilityLabel ? secondLine : undefined}
       disabled={Boolean(disabledReason)}
       onPress={() => onPress()}
       className={cn(rowClassName, !disabledReason && "active:bg-muted web:hover:bg-muted")}
