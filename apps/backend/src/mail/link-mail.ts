@@ -28,7 +28,7 @@ const HTML_TEMPLATE = `<!doctype html>
 <h1 style="margin:0 0 12px;font-size:22px;line-height:28px"><%= it.heading %></h1>
 <p style="margin:0 0 24px"><%= it.introduction %></p>
 <a href="<%= it.webUrl %>" style="display:block;padding:16px;background:#171717;border-radius:14px;color:#fafafa;font-weight:600;text-align:center;text-decoration:none"><%= it.buttonLabel %></a>
-<p style="margin:16px 0 24px;color:#525252;font-size:14px;text-align:center">Have Wythe on this phone? <a href="<%= it.appUrl %>" style="color:#0a0a0a;font-weight:600">Open in the app</a></p>
+<p style="margin:0 0 8px;color:#525252;font-size:14px;text-align:center">Have Wythe on this phone? <a href="<%= it.appUrl %>" style="display:inline-block;padding:16px 0;color:#0a0a0a;font-weight:600">Open in the app</a></p>
 <p style="margin:0;padding-top:24px;border-top:1px solid #e5e5e5;color:#525252;font-size:14px;line-height:20px"><%= it.note %></p>
 </td></tr>
 <tr><td style="padding:16px 4px 0;color:#525252;font-size:13px;line-height:18px">If the button does not work, paste this into your browser:<br><span style="word-break:break-all"><%= it.webUrl %></span></td></tr>

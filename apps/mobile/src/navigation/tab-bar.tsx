@@ -49,7 +49,7 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactE
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={1.1}
-              className={cn(isSelected && "font-semibold")}
+              className={cn(isSelected && "font-semibold tracking-tight")}
             >
               {tab.name}
             </Text>
