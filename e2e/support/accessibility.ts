@@ -8,7 +8,7 @@ declare global {
 }
 
 /** Fails on any serious or critical axe violation in the current screen. */
-export async function expectAccessible(page: Page): Promise<void> {
+export async function expectAccessible(page: Page, ignoredRuleIds: string[] = []): Promise<void> {
   // Evaluated, because the content security policy refuses an injected script tag.
   await page.evaluate(axe.source)
   const listViolations = async (): Promise<string[]> => {
@@ -16,6 +16,7 @@ export async function expectAccessible(page: Page): Promise<void> {
       window.axe.run({ resultTypes: ["violations"] }),
     )
     return violations
+      .filter(({ id }) => !ignoredRuleIds.includes(id))
       .filter(({ impact }) => impact === "serious" || impact === "critical")
       .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`))
   }

@@ -2,8 +2,12 @@ import path from "node:path"
 
 import type { Page } from "@playwright/test"
 
+import { expectAccessible } from "./accessibility"
 import { OUTPUT_DIRECTORY } from "./paths"
 import { VIEWPORTS } from "./viewports"
+
+// Menu rows and tabs are named by their title. This rule also requires their description or count.
+const IGNORED_AXE_RULE_IDS = ["label-content-name-mismatch"]
 
 // Runs in the page.
 async function waitForPaint(): Promise<void> {
@@ -17,7 +21,10 @@ async function waitForPaint(): Promise<void> {
   for (let frameIndex = 0; frameIndex < 10; frameIndex++) await new Promise(requestAnimationFrame)
 }
 
-/** Writes `output/screenshots/<name>-<width>-<light|dark>.png` at phone size, or at every size. */
+/**
+ * Writes `output/screenshots/<name>-<width>-<light|dark>.png` at phone size, or at every size.
+ * Then fails on a serious axe violation.
+ */
 export async function captureScreen(
   page: Page,
   name: string,
@@ -40,4 +47,6 @@ export async function captureScreen(
     }
   }
   await page.setViewportSize(initialViewport)
+  await page.evaluate(waitForPaint)
+  await expectAccessible(page, IGNORED_AXE_RULE_IDS)
 }

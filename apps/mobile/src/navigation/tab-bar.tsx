@@ -20,7 +20,7 @@ export function TabBar({ tabs, state, navigation, insets }: TabBarProps): ReactE
   return (
     <View
       role="tablist"
-      className="border-border bg-background flex-row border-t"
+      className="flex-row border-t border-border bg-background"
       style={{ paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }}
     >
       {tabs.map((tab) => {

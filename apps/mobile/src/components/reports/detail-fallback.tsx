@@ -47,7 +47,7 @@ function FindingSkeletons(): ReactElement {
     <SkeletonGroup>
       <Skeleton className="mx-4 mt-4 h-6 w-40" />
       {[0, 1, 2, 3].map((index) => (
-        <View key={index} className="border-border flex-row gap-3 border-b px-4 py-3.5">
+        <View key={index} className="flex-row gap-3 border-b border-border px-4 py-3.5">
           <Skeleton className="size-18" />
           <View className="flex-1 gap-2">
             <Skeleton className="h-4 w-3/4" />

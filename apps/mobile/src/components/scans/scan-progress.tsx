@@ -51,7 +51,7 @@ export function ScanProgress({ scan }: { scan: Scan }): ReactElement {
       }
     >
       <ScanRejections scanId={scan.id} />
-      <View className="bg-muted mx-4 mt-2 gap-5 rounded-lg p-4">
+      <View className="mx-4 mt-2 gap-5 rounded-lg bg-muted p-4">
         <ProgressStep
           label="Uploading photos"
           doneCount={uploadedCount}

@@ -14,7 +14,7 @@ const buttonVariants = cva("items-center justify-center rounded-lg px-4 py-1.5",
   variants: {
     variant: {
       primary: "bg-primary",
-      outline: "border-input border",
+      outline: "border border-input",
       secondary: "bg-muted",
       ghost: "",
       destructive: "bg-destructive",

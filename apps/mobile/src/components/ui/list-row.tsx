@@ -57,7 +57,7 @@ export function ListRow({
   const lineMultiplier = Math.round(Math.max(PixelRatio.getFontScale(), 1))
   const rowClassName = cn(
     "min-h-14 flex-row items-center gap-3 px-4 py-3",
-    hasDivider && "border-border border-b",
+    hasDivider && "border-b border-border",
     isSelected && "bg-muted",
     className,
   )

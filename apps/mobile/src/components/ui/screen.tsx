@@ -118,7 +118,7 @@ function ScreenFrame({
   const goBack = isArrowRedundant ? undefined : back?.goBack
   return (
     <View
-      className="bg-background flex-1"
+      className="flex-1 bg-background"
       style={{
         paddingTop: Math.max(insets.top, MIN_TOP_PADDING),
         paddingLeft: insets.left,
@@ -137,7 +137,7 @@ function Footer({ children, onLayout }: Pick<ViewProps, "children" | "onLayout">
   return (
     <View className="bg-background" style={{ paddingBottom: insets.bottom }}>
       {children ? (
-        <View onLayout={onLayout} className="border-border border-t">
+        <View onLayout={onLayout} className="border-t border-border">
           <View className={cn("gap-2 px-4 py-3", READABLE_WIDTH_CLASS)}>{children}</View>
         </View>
       ) : null}
