@@ -97,7 +97,8 @@ test("enables the PDF once an offline Complete has synced", async () => {
   await app.setOnline(false)
   await pressButton("Complete")
   await pressButton("Complete and view report")
-  await screen.findByText("Needs connection")
+  const shareButton = await screen.findByRole("button", { name: "Share PDF" })
+  await within(shareButton).findByText("Needs connection")
 
   await app.setOnline(true)
 
