@@ -15,7 +15,7 @@ function describeLastVisit(door: Door | null): string {
 /** What to know before the knock. Its height is fixed, so that the tiles below stay under the thumb. */
 export function DoorStatus({ door }: { door: Door | null }): ReactElement {
   return (
-    <View aria-live="polite" className="min-h-12 items-center justify-center">
+    <View aria-live="polite" className="min-h-14 items-center justify-center gap-0.5">
       {door?.property?.doNotKnock && (
         <Badge label="Do not knock" icon="slash" tone="destructive" isSolid />
       )}

@@ -1,9 +1,10 @@
 import { addressSchema, capitalizeName, parseAddress, splitAddress } from "@wythe/domain/addresses"
 import { getStreetAddress } from "@wythe/domain/canvassing"
 import { type ReactElement, useState } from "react"
+import { View } from "react-native"
 
 import { useKnownStreets } from "../../hooks/canvassing/use-known-streets"
-import { Button, FormScreen, IconTile, ListRow, ListSection, TextField } from "../ui"
+import { Button, FormScreen, IconTile, ListRow, SectionHeading, TextField } from "../ui"
 
 // Both fields and a house number together stay within the limit of an address.
 const MAX_FIELD_LENGTH = 120
@@ -58,7 +59,8 @@ export function StreetForm({ initialLocality, onChoose, onClose }: StreetFormPro
         onSubmitEditing={chooseTypedStreet}
       />
       {knownStreets.length > 0 && (
-        <ListSection title="Your streets" className="-mx-4">
+        <View className="-mx-4">
+          <SectionHeading title="Your streets" />
           {knownStreets.map((streetAddress) => (
             <ListRow
               key={streetAddress}
@@ -68,7 +70,7 @@ export function StreetForm({ initialLocality, onChoose, onClose }: StreetFormPro
               onPress={() => onChoose(streetAddress, "")}
             />
           ))}
-        </ListSection>
+        </View>
       )}
     </FormScreen>
   )

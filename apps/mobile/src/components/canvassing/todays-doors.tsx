@@ -6,7 +6,7 @@ import { View } from "react-native"
 import type { Schemas } from "../../api/types"
 import { useAppNavigation } from "../../navigation/hooks"
 import { SyncState } from "../sync/sync-state"
-import { BadgeRow, ListRow, ListSection, Text } from "../ui"
+import { BadgeRow, ListRow, SectionHeading, Text } from "../ui"
 import { DoorBadges } from "./door-badges"
 
 const RECENT_DOOR_COUNT = 5
@@ -15,7 +15,8 @@ const RECENT_DOOR_COUNT = 5
 export function TodaysDoors({ doors }: { doors: Schemas["PropertySummary"][] }): ReactElement {
   const navigation = useAppNavigation()
   return (
-    <ListSection title="Today" className="-mx-4 -mt-4">
+    <View className="-mx-4 -mt-4">
+      <SectionHeading title="Today" />
       <View className="flex-row flex-wrap justify-between gap-2 px-4 pb-2">
         {VISIT_OUTCOMES.map((outcome) => {
           const doorCount = doors.filter((door) => door.lastVisitOutcome === outcome).length
@@ -48,6 +49,6 @@ export function TodaysDoors({ doors }: { doors: Schemas["PropertySummary"][] }):
           </BadgeRow>
         </ListRow>
       ))}
-    </ListSection>
+    </View>
   )
 }
