@@ -20,6 +20,7 @@ export function SetupGuide(): ReactElement | null {
       label: title,
       description: isDone ? "Done" : benefit,
       icon: isDone ? "check-circle" : "circle",
+      tone: isDone ? "success" : "neutral",
       onPress: () => navigation.navigate(screen),
     })),
     {

@@ -4,11 +4,14 @@ import { IconTile } from "./avatar"
 import type { IconName } from "./icon"
 import { ListRow } from "./list-row"
 import { Sheet, type SheetProps } from "./sheet"
+import type { Tone } from "./theme"
 
 export type SheetAction = {
   label: string
   icon: IconName
   description?: string
+  /** Colors the icon. */
+  tone?: Tone
   isDestructive?: boolean
   disabledReason?: string
   onPress: () => void
@@ -36,7 +39,10 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
           subtitle={action.description}
           accessibilityLabel={action.label}
           leading={
-            <IconTile icon={action.icon} tone={action.isDestructive ? "destructive" : "neutral"} />
+            <IconTile
+              icon={action.icon}
+              tone={action.isDestructive ? "destructive" : action.tone}
+            />
           }
           isDestructive={action.isDestructive}
           disabledReason={action.disabledReason}
