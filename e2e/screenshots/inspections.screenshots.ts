@@ -144,6 +144,14 @@ test("long content", async ({ page, api, openApp }) => {
 
 test("loading and error", async ({ page, openApp }) => {
   await openApp(`/reports/${randomUUID()}`)
+  await captureWhenShown(page, "Report not found", "report-missing")
+  await page.route("**/api/reports/*", (route) =>
+    route.fulfill({
+      status: 500,
+      json: { code: "internal_error", detail: "The server had a problem." },
+    }),
+  )
+  await page.reload()
   await captureWhenShown(page, "Retry", "report-error")
   await page.route("**/api/inspections/*", () => {})
   await page.goto(`/inspections/${randomUUID()}`)
