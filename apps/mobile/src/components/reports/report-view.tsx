@@ -44,6 +44,8 @@ export function ReportView({ report }: { report: ReportDocument }): ReactElement
       footer={<ReportActions report={report} />}
     >
       <FlashList
+        // A report without photos has no control to focus, so a keyboard could not scroll it.
+        tabIndex={0}
         data={listRows(report.content.sections)}
         keyExtractor={(row) => row.key}
         getItemType={(row) => (row.finding ? "finding" : "heading")}
