@@ -5,7 +5,7 @@ export function createFileStore(baseDirectory: "document" | "cache"): FileStore 
   const database = openEntryDatabase<Blob>(`wythe-${baseDirectory}-files`)
   const objectUrlsByPath = new Map<string, string>()
 
-  async function write(path: string, bytes: BlobPart): Promise<{ byteCount: number }> {
+  async function writeFile(path: string, bytes: BlobPart): Promise<{ byteCount: number }> {
     const blob = new Blob([bytes])
     await (await database).put(ENTRIES, blob, path)
     return { byteCount: blob.size }
@@ -15,10 +15,10 @@ export function createFileStore(baseDirectory: "document" | "cache"): FileStore 
     async copyFrom(sourceUri, path) {
       // A picked File only refers to the file on disk, so its bytes are read before they are stored.
       const response = await fetch(sourceUri)
-      return write(path, await response.arrayBuffer())
+      return writeFile(path, await response.arrayBuffer())
     },
     async write(path, bytes) {
-      await write(path, bytes)
+      await writeFile(path, bytes)
     },
     async getUri(path) {
       const blob = await (await database).get(ENTRIES, path)

@@ -8,15 +8,15 @@ export function createKeyValueStore(): KeyValueStore {
   const database = openEntryDatabase<string>(DATABASE_NAME)
   const channel = new BroadcastChannel(DATABASE_NAME)
 
-  async function write(entries: [key: string, value: string | null][]): Promise<void> {
+  async function writeAndAnnounce(entries: [key: string, value: string | null][]): Promise<void> {
     await writeEntries(await database, entries)
     channel.postMessage(entries.map(([key]) => key))
   }
 
   return {
     read: async (key) => (await (await database).get(ENTRIES, key)) ?? null,
-    write,
-    remove: (keys) => write(keys.map((key) => [key, null])),
+    write: writeAndAnnounce,
+    remove: (keys) => writeAndAnnounce(keys.map((key) => [key, null])),
     listKeys: async (prefix) => (await database).getAllKeys(ENTRIES, createPrefixRange(prefix)),
     subscribe(listener) {
       const handleMessage = (event: MessageEvent<string[]>): void => listener(event.data)

@@ -9,11 +9,11 @@ export function calculateBackoffMs(failureCount: number, maxDelayMs: number): nu
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
-    const timer = setTimeout(finish, signal.aborted ? 0 : delayMs)
-    signal.addEventListener("abort", finish)
-    function finish(): void {
+    const timer = setTimeout(finishWaiting, signal.aborted ? 0 : delayMs)
+    signal.addEventListener("abort", finishWaiting)
+    function finishWaiting(): void {
       clearTimeout(timer)
-      signal.removeEventListener("abort", finish)
+      signal.removeEventListener("abort", finishWaiting)
       resolve()
     }
   })

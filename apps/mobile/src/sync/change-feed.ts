@@ -62,7 +62,7 @@ export function createChangeFeed(
     }
   }
 
-  async function poll(isLongPoll: boolean): Promise<void> {
+  async function pollChanges(isLongPoll: boolean): Promise<void> {
     const currentWaiters = waiters.splice(0)
     const idleSignal = idleController.signal
     try {
@@ -79,7 +79,7 @@ export function createChangeFeed(
     }
   }
 
-  async function run(): Promise<void> {
+  async function runFeed(): Promise<void> {
     signal.addEventListener("abort", () => idleController.abort())
     // Only an immediate answer shows that the server is reachable again, so a long poll is ended.
     connection.isOnline.subscribe(() => {
@@ -89,7 +89,7 @@ export function createChangeFeed(
     let isCaughtUp = false
     while (!signal.aborted) {
       idleController = new AbortController()
-      await poll(isCaughtUp && waiters.length === 0 && connection.isOnline.get())
+      await pollChanges(isCaughtUp && waiters.length === 0 && connection.isOnline.get())
       isCaughtUp = failureCount === 0
       if (waiters.length > 0 || signal.aborted) continue
 
@@ -104,7 +104,7 @@ export function createChangeFeed(
 
   return {
     error,
-    run,
+    run: runFeed,
     catchUp: () =>
       new Promise((resolve, reject) => {
         if (signal.aborted) return reject(new Error("Sync engine stopped"))

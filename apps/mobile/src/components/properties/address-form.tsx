@@ -50,7 +50,7 @@ export function AddressForm<Result>({
   const hint = awaitsHouseNumber ? "Now type the house number" : emptyHint
 
   /** Saves `place`, or else the typed text. */
-  function submit(place?: Schemas["Place"]): void {
+  function submitAddress(place?: Schemas["Place"]): void {
     if (formState.isSubmitting) return
     if (place) setValue("address", place.address, { shouldDirty: true })
     void handleSubmit(async (typedFields) => {
@@ -69,7 +69,8 @@ export function AddressForm<Result>({
   }
 
   function selectPlace(place: Schemas["Place"]): void {
-    if (place.kind === "property" || parseAddress(place.address).houseNumber) return submit(place)
+    if (place.kind === "property" || parseAddress(place.address).houseNumber)
+      return submitAddress(place)
     // The cursor goes before the space, where the house number belongs.
     const street = ` ${place.address}`
     setValue("address", street, { shouldDirty: true })
@@ -82,7 +83,11 @@ export function AddressForm<Result>({
       title={title}
       leading="close"
       footer={
-        <Button label={submitLabel} isBusy={formState.isSubmitting} onPress={() => submit()} />
+        <Button
+          label={submitLabel}
+          isBusy={formState.isSubmitting}
+          onPress={() => submitAddress()}
+        />
       }
     >
       <View className="px-4 pt-2 pb-1">
@@ -97,14 +102,14 @@ export function AddressForm<Result>({
           autoComplete="off"
           autoCorrect={false}
           enterKeyHint="done"
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={() => submitAddress()}
         />
       </View>
       {hasNewText && (
         <AddressSuggestions
           text={typedAddress}
           onSelect={selectPlace}
-          onUseAsTyped={() => submit()}
+          onUseAsTyped={() => submitAddress()}
         />
       )}
     </ScrollScreen>

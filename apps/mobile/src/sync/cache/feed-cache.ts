@@ -72,7 +72,7 @@ export function createFeedCache(
     return JSON.parse(`[${values.join()}]`)
   }
 
-  async function clear(): Promise<void> {
+  async function clearCache(): Promise<void> {
     await cacheStore.clear(namespace)
     storedLists.clear()
     firstSyncCount = 0
@@ -81,10 +81,10 @@ export function createFeedCache(
     queries.invalidateAll()
   }
 
-  async function restore(): Promise<void> {
+  async function restoreLists(): Promise<void> {
     // The cursor is read first: rows that another tab writes meanwhile are then delivered again.
     const [position] = await readCollection<StoredPosition & { version: string }>(STATE_COLLECTION)
-    if (position?.version !== version) return clear()
+    if (position?.version !== version) return clearCache()
 
     records.applyChanges({
       summaries: {},
@@ -109,14 +109,14 @@ export function createFeedCache(
 
   return {
     state,
-    clear,
+    clear: clearCache,
 
     async load() {
       try {
-        await restore()
+        await restoreLists()
       } catch (error) {
         logError(error)
-        await clear()
+        await clearCache()
       }
     },
 

@@ -87,7 +87,7 @@ export function createQueries(
     void queryClient.invalidateQueries({ queryKey: getQueryKey(key) }, { cancelRefetch: false })
   }
 
-  async function refresh({ key, fetch }: PersistedQuery): Promise<unknown> {
+  async function refreshQuery({ key, fetch }: PersistedQuery): Promise<unknown> {
     const state = getState(key)
     const { invalidationCount } = state
     const requestNumber = ++state.requestCount
@@ -130,7 +130,7 @@ export function createQueries(
   }
 
   return {
-    refresh,
+    refresh: refreshQuery,
     getLoaded: (key) => queryClient.getQueryData(getQueryKey(key)),
     isFresh: (key) => statesByKey.get(key)?.isFresh ?? false,
     invalidate: (records) => records.flatMap(listKeys).flatMap(invalidateKey),

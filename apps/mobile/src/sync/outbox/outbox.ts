@@ -38,7 +38,7 @@ export function createOutbox(
 ): Outbox {
   const { operations, quarantinedIds } = storage
 
-  function undo(ids: string[]): Promise<boolean> {
+  function undoOperations(ids: string[]): Promise<boolean> {
     return storage.runExclusive(async () => {
       const current = await storage.reload(ids)
       if (current.length < ids.length || !current.every(isUnapplied)) return false
@@ -49,7 +49,7 @@ export function createOutbox(
 
   async function discardWithEdits(root: Operation | undefined): Promise<boolean> {
     if (!root || !isUnapplied(root)) return false
-    return undo(listOperationsToDiscard(operations.get(), root).map(({ id }) => id))
+    return undoOperations(listOperationsToDiscard(operations.get(), root).map(({ id }) => id))
   }
 
   function discardAttempted(root: Operation): Promise<void> {
@@ -60,7 +60,7 @@ export function createOutbox(
     })
   }
 
-  function retry(ids: string[]): Promise<void> {
+  function retryOperations(ids: string[]): Promise<void> {
     return storage.runExclusive(async () => {
       const rejected = (await storage.reload(ids)).filter(({ status }) => status === "rejected")
       await storage.write(
@@ -69,12 +69,17 @@ export function createOutbox(
     })
   }
 
-  async function recover({ definition, payload, record, rejection }: Operation): Promise<void> {
+  async function recoverOperation({
+    definition,
+    payload,
+    record,
+    rejection,
+  }: Operation): Promise<void> {
     await definition.recovery?.run(connection.api, payload)
     const similarOperations = operations
       .get()
       .filter((other) => other.record.id === record.id && other.rejection?.code === rejection?.code)
-    await retry(similarOperations.map(({ id }) => id))
+    await retryOperations(similarOperations.map(({ id }) => id))
   }
 
   function waitForChange(): Promise<void> {
@@ -109,13 +114,13 @@ export function createOutbox(
     operations,
     quarantinedIds,
     enqueue: createEnqueue(context, storage, definitions),
-    undo,
+    undo: undoOperations,
     discardUnsent: (subjectId) => discardWithEdits(findCreate(operations.get(), subjectId)),
     discard: (id) => discardWithEdits(operations.get().find((operation) => operation.id === id)),
     discardAttempted,
     discardQuarantined: (id) => storage.runExclusive(() => storage.remove([id])),
-    retry,
-    recover,
+    retry: retryOperations,
+    recover: recoverOperation,
     waitUntilSent,
   }
 }

@@ -65,7 +65,7 @@ export function createOutboxStorage(
       .find((operation) => operation.id === id && operation.status === "acknowledged")
   }
 
-  async function reload(ids: string[]): Promise<Operation[]> {
+  async function reloadOperations(ids: string[]): Promise<Operation[]> {
     if (ids.length === 0) return []
     const results = await Promise.allSettled(ids.map(readOperation))
     const readOperations = results.flatMap((result) =>
@@ -80,16 +80,18 @@ export function createOutboxStorage(
     operations,
     quarantinedIds,
     runExclusive,
-    reload,
+    reload: reloadOperations,
     getFileDirectory: getKey,
 
     async load() {
       const unsubscribe = keyValueStore.subscribe((keys) => {
         const ids = getIds(keys)
-        if (ids.length > 0) runExclusive(() => reload(ids)).catch(logError)
+        if (ids.length > 0) runExclusive(() => reloadOperations(ids)).catch(logError)
       })
       signal.addEventListener("abort", unsubscribe)
-      await runExclusive(async () => reload(getIds(await keyValueStore.listKeys(keyPrefix))))
+      await runExclusive(async () =>
+        reloadOperations(getIds(await keyValueStore.listKeys(keyPrefix))),
+      )
     },
 
     async write(changedOperations) {
