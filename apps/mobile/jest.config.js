@@ -20,6 +20,8 @@ const packagesToTransform = [
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker keeps memory from each screen test that it has run, and would reach the heap limit.
+  workerIdleMemoryLimit: "1500MB",
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
