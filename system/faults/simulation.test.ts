@@ -40,13 +40,14 @@ const sortById = <Row extends { id: string }>(rows: readonly Row[]) =>
 
 async function readServerSummaries(entityType: string) {
   const api = createApi(server, await signInAsAdmin(server))
-  const summaries = []
+  // The first page also carries the most recent leads, which a later page repeats.
+  const summaryById = new Map()
   for (let page = { cursor: "", hasMore: true }; page.hasMore;) {
     const nextPage = await api.get(`/sync/changes?wait=false&cursor=${page.cursor}`)
-    summaries.push(...nextPage.summaries[entityType])
+    for (const summary of nextPage.summaries[entityType]) summaryById.set(summary.id, summary)
     page = { cursor: nextPage.cursor, hasMore: nextPage.hasMore }
   }
-  return sortById(summaries)
+  return sortById([...summaryById.values()])
 }
 
 test("meets every kind of network fault", () => {
