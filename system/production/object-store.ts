@@ -32,6 +32,8 @@ export async function startObjectStore() {
       "-ip=127.0.0.1",
       `-dir=${directory}`,
       "-master.volumeSizeLimitMB=64",
+      // Each collection takes several volumes at once, and the default allows only 8.
+      "-volume.max=64",
       "-s3.port.iceberg=0",
       ...portArguments,
     ],

@@ -6,6 +6,9 @@ import { extractText } from "unpdf"
 
 import type { ApiClient } from "../../e2e/support/api-client"
 import { ROOT_DIRECTORY } from "./server-process"
+import { waitUntil } from "./wait-until"
+
+const UPLOAD_TIMEOUT_MS = 60_000
 
 export const FINDING_TITLE = "Broken crown"
 
@@ -44,11 +47,15 @@ export async function createDraftInspection(api: ApiClient) {
     `/inspections/${inspectionId}/findings/${randomUUID()}`,
     SAMPLE_FINDING,
   )
-  const photo = await api.upload(
-    "/attachments",
-    { id: randomUUID(), ownerType: "inspection", ownerId: inspectionId, groupId: finding.id },
-    await readSamplePhoto(),
-  )
+  const fields = {
+    id: randomUUID(),
+    ownerType: "inspection",
+    ownerId: inspectionId,
+    groupId: finding.id,
+  }
+  const file = await readSamplePhoto()
+  // A device repeats a failed upload under the same id, and a store that has just started can fail one.
+  const photo = await waitUntil(() => api.upload("/attachments", fields, file), UPLOAD_TIMEOUT_MS)
   return { inspectionId, photoId: photo.id }
 }
 
